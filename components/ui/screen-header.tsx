@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, touchTarget } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Button } from './button';
+import { IconButton } from './icon-button';
+import { Row } from './stack';
+
+type Props = {
+  title?: string;
+  onBack: () => void;
+  /** Replaces the back chevron with a text button. */
+  backLabel?: string;
+  action?: ReactNode;
+};
+
+/** The header of a stacked screen. */
+export function ScreenHeader({ title, onBack, backLabel, action }: Props) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {backLabel ? (
+          <Button variant="text" label={backLabel} onPress={onBack} />
+        ) : (
+          <IconButton icon="chevron-left" label="Back" onPress={onBack} />
+        )}
+      </View>
+      {title && (
+        <AppText
+          role="heading"
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      <View style={[styles.side, styles.trailingSide]}>{action}</View>
+    </View>
+  );
+}
+
+/** The large title of a tab, with optional actions beside it. */
+export function TabHeader({ title, children }: { title: string; children?: ReactNode }) {
+  return (
+    <Row wrap style={styles.tabHeader}>
+      <AppText role="heading" variant="title" style={styles.tabTitle}>
+        {title}
+      </AppText>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+  side: { flexGrow: 1, minWidth: touchTarget.minimum + spacing.xl, alignItems: 'flex-start' },
+  trailingSide: { alignItems: 'flex-end' },
+  title: { flexShrink: 1 },
+  tabHeader: {
+    minHeight: 72,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+  tabTitle: { flexGrow: 1 },
+});

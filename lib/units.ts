@@ -1,0 +1,26 @@
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type Units = (typeof UNIT_SYSTEMS)[number];
+
+const FEET_PER_METRE = 3.28084;
+const FEET_PER_MILE = 5280;
+const KMH_PER_METRE_PER_SECOND = 3.6;
+const MPH_PER_METRE_PER_SECOND = 2.23694;
+
+export function formatDistance(distanceM: number, units: Units): string {
+  if (units === 'metric') {
+    const metres = Math.round(distanceM);
+    return metres < 1000 ? `${metres} m` : `${formatLongDistance(distanceM / 1000)} km`;
+  }
+  const feet = Math.round(distanceM * FEET_PER_METRE);
+  return feet < 1000 ? `${feet} ft` : `${formatLongDistance(feet / FEET_PER_MILE)} mi`;
+}
+
+export function formatSpeed(speedMs: number, units: Units): string {
+  return units === 'metric'
+    ? `${Math.round(speedMs * KMH_PER_METRE_PER_SECOND)} km/h`
+    : `${Math.round(speedMs * MPH_PER_METRE_PER_SECOND)} mph`;
+}
+
+function formatLongDistance(distance: number): string {
+  return distance.toFixed(distance < 10 ? 1 : 0);
+}
