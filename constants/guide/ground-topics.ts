@@ -12,7 +12,7 @@ export const slope: TopicFactory = (selectMeasurement) => ({
     {
       heading: 'Small angles add up',
       paragraphs: [
-        `Your back notices a degree or two that your eyes miss. Over the length of a sleeping pad, 3° puts your feet ${selectMeasurement('10 cm', '4 in')} below your head. At 5° the difference is ${selectMeasurement('17 cm', '7 in')}, and at 8° it is ${selectMeasurement('28 cm', '11 in')}.`,
+        `Your back notices a degree or two that your eyes miss. Over the length of a sleeping pad, 3° leaves your heels ${selectMeasurement('10 cm', '4 in')} below your head. At 5° the difference is ${selectMeasurement('17 cm', '7 in')}, and at 8° it is ${selectMeasurement('28 cm', '11 in')}.`,
         'The score starts to count slope above 3°. That is Leeside’s own rule of thumb, and you may put up with more or less. If you must sleep on a tilt, line the tent up with it and keep your head high. Sideways on, you will spend the night climbing back onto the pad.',
       ],
     },
@@ -70,7 +70,7 @@ export const leaveNoTrace: TopicFactory = (selectMeasurement) => ({
   figureDescription:
     'On the left, flowers and moss are marked as too fragile to camp on. On the right, a tent stands on bare rock and gravel.',
   actions: [
-    'Use an existing pitch if there is one.',
+    'Look for an existing pitch first.',
     'Otherwise choose rock, gravel, dry grass or snow.',
     'Move the tent to suit the ground. Never dig.',
   ],

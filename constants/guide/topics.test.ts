@@ -39,7 +39,7 @@ describe('getGuideTopic', () => {
   test.each([
     ['metric', '60\u00A0m'],
     ['imperial', '200\u00A0ft'],
-  ] as const)('joins a %s value to its unit with a no-break space', (units, expected) => {
+  ] as const)('joins the %s value to its unit with a no-break space', (units, expected) => {
     expect(getGuideTopic('water', units).actions[0]).toContain(expected);
   });
 });

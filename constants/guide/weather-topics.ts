@@ -40,7 +40,7 @@ export const frostHollows: TopicFactory = (selectMeasurement) => ({
     'A valley at night. Cold air slides down both sides and pools at the bottom. A tent stands on a bench partway up, above the pool.',
   actions: [
     'Climb to a bench above the valley floor.',
-    'Pass by the flat, lush meadow bottom.',
+    'Skip the flat, lush meadow bottom.',
     'Tuck in by living trees, clear of dead wood.',
   ],
   sections: [
@@ -106,7 +106,7 @@ export const lightning: TopicFactory = (selectMeasurement) => ({
   figureDescription:
     'Lightning strikes a lone tree on a ridge and current spreads through the ground. Lower down, a tent among trees of even height is at less risk, but is not safe.',
   actions: [
-    'At the first thunder, head for a building, a car or lower ground.',
+    'At the first thunder, get into a building or car. Failing that, go lower.',
     'Keep away from lone trees, water and overhangs.',
     'Wait 30 minutes after the last thunder.',
   ],

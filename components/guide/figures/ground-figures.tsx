@@ -38,10 +38,10 @@ export function SlopeFigure({ selectMeasurement }: FigureProps) {
         <Shape d={createCirclePath(-65, -23, 8)} fill="background" stroke="treeStroke" />
       </G>
       <Annotations>
-        <Leader d="M70 134V154H232" dashed />
-        <Leader d="M62 130h-6m3 0v24m-3 0h6" />
-        <Label x={158} y={94} text="Head uphill" color="success" />
-        <Label x={138} y={180} text={`8° is a drop of ${selectMeasurement('28 cm', '11 in')}`} />
+        <Leader d="M76 152H230" dashed />
+        <Leader d="M70 130V152m-4 0h8" />
+        <Label x={160} y={90} text="Head uphill" color="success" />
+        <Label x={150} y={178} text={`8° is a drop of ${selectMeasurement('28 cm', '11 in')}`} />
       </Annotations>
     </>
   );
@@ -56,7 +56,7 @@ export function WaterFigure({ selectMeasurement }: FigureProps) {
       <Shape d="M4 130H180V180H4Z" fill="waterFill" opacity={0.45} />
       <Shape d="M4 130H180" stroke="windStroke" dashed />
       <Shape d="M24 156H104V180H24Z" fill="waterFill" />
-      <Shape d="M46 163q4-3 8 0t8 0t8 0t8 0" stroke="windStroke" strokeWidth={1} />
+      <Shape d="M24 156H104M48 165q4-3 8 0t8 0t8 0t8 0" stroke="windStroke" strokeWidth={1} />
       <Terrain profile="M0 116C22 124 24 174 62 174C90 174 92 152 112 150C170 146 176 104 222 102H320" />
       <Trees
         trees={[
@@ -74,8 +74,8 @@ export function WaterFigure({ selectMeasurement }: FigureProps) {
       <Annotations>
         <Leader d="M102 162v10m0-5H244m0-5v10" />
         <Leader d="M244 110V156" dashed />
-        <Label x={142} y={30} text="Rain upstream" color="windStroke" />
-        <Label x={84} y={122} text="Flood level" color="windStroke" />
+        <Label x={138} y={34} text="Rain upstream" color="windStroke" />
+        <Label x={84} y={121} text="Flood level" color="windStroke" />
         <Label x={173} y={187} text={`${selectMeasurement('60 m', '200 ft')} or more`} />
       </Annotations>
     </>
@@ -116,7 +116,7 @@ export function LeaveNoTraceFigure() {
       <Shape d="M58 42l16 16m0-16l-16 16" stroke="error" strokeWidth={2.5} />
       <Shape d="M223 50l8 8l15-17" stroke="success" strokeWidth={2.5} />
       <Annotations>
-        <Label x={68} y={171} text={'Moss and flowers\nscar easily'} color="error" />
+        <Label x={72} y={171} text={'Moss and flowers\nscar easily'} color="error" />
         <Label x={234} y={171} text={'Rock and gravel\nshow no mark'} color="success" />
       </Annotations>
     </>

@@ -5,7 +5,7 @@ import { createCirclePath, FIGURE_HEIGHT, Shape, type Position } from './primiti
 type ScaledPosition = Position & { scale?: number };
 type Tree = [x: number, y: number, height: number];
 
-/** `profile` is an open path from left to right. The area between it and the bottom edge is filled. */
+/** Fills the area below `profile`, an open path that runs from the left edge to the right. */
 export function Terrain({ profile }: { profile: string }) {
   const area = `${profile}V${FIGURE_HEIGHT}H0Z`;
 

@@ -56,8 +56,9 @@ export function VestibuleFigure() {
         strokeWidth={1.2}
       />
       <Shape d="M157 151v-16h9v8l9 3q3 1 3 5Z" fill="slopeStroke" />
-      <Shape d="M92 67L118 60L116 73Z" fill="tentShade" />
-      <Arrows paths={['M8 140C56 146 84 132 94 100', 'M106 82Q118 60 140 52']} />
+      <Shape d="M22 141h3M113 72l-2 4" stroke="background" strokeWidth={8} />
+      <Shape d="M92 67L116 57L109 69Z" fill="tentShade" />
+      <Arrows paths={['M8 140C56 146 84 132 94 100', 'M106 84Q118 62 142 52']} />
       <Shape
         d="M270 151v-8q0-7 10-7t10 7v8ZM268 122v-17h24v17ZM265 105h30M292 110h10"
         fill="divider"
@@ -72,10 +73,9 @@ export function VestibuleFigure() {
       <Shape d="M275 98q-4-5 0-9t0-9m10 18q-4-5 0-9t0-9" stroke="outline" strokeWidth={1.2} />
       <Grass positions={[[234, 152]]} />
       <Annotations>
-        <Leader d="M154 156v8" />
         <Label x={116} y={38} text="Two vents open" color="windStroke" />
-        <Label x={128} y={180} text="Gear only, no flame" color="error" />
-        <Label x={268} y={180} text="Cook outside" color="success" />
+        <Label x={154} y={172} text={'Gear only,\nnever a flame'} color="error" />
+        <Label x={280} y={172} text={'Cook\noutside'} color="success" />
       </Annotations>
     </>
   );

@@ -34,8 +34,10 @@ export function WindCorridorsFigure() {
       />
       <Tent x={274} y={169} />
       <Annotations>
-        <Label x={256} y={30} text={'Faster through\nthe gap'} color="windStroke" />
-        <Label x={267} y={188} text="Off to the side" color="success" />
+        <Label x={254} y={30} text={'Faster through\nthe gap'} color="windStroke" />
+        <Label x={274} y={187} text="Sheltered" color="success" />
+        <Label x={123} y={19} text="Hill" />
+        <Label x={120} y={191} text="Hill" />
       </Annotations>
     </>
   );
@@ -47,11 +49,12 @@ export function FrostHollowsFigure() {
       <DistantHills profile="M0 110L120 104L166 76L190 90L222 66L268 98L320 70" />
       <Moon x={280} y={30} />
       <Shape d="M126 132H292V190H126Z" fill="waterFill" />
+      <Shape d="M126 132H292" stroke="windStroke" dashed />
       <Terrain profile="M0 48C22 56 30 98 56 100H100C134 102 136 180 206 180C262 180 280 112 320 92" />
       <Trees
         trees={[
-          [14, 58, 34],
-          [33, 83, 34],
+          [16, 60, 32],
+          [37, 89, 32],
         ]}
       />
       <Tent x={78} y={99} />
@@ -65,7 +68,7 @@ export function FrostHollowsFigure() {
       <Arrows paths={['M112 90Q134 100 146 124', 'M306 86Q282 98 266 124']} />
       <Annotations>
         <Label x={88} y={60} text="Pitch here" color="success" />
-        <Label x={205} y={153} text="Cold air pools" />
+        <Label x={205} y={151} text="Cold air pools" />
       </Annotations>
     </>
   );
@@ -74,7 +77,7 @@ export function FrostHollowsFigure() {
 export function NightWindShiftsFigure() {
   return (
     <>
-      <Shape d="M160 0H320V200H160Z" fill="background" opacity={0.6} />
+      <Shape d="M160 0H320V200H160Z" fill="waterFill" opacity={0.45} />
       <Sun x={34} y={34} />
       <Moon x={226} y={30} />
       {[0, 160].map((offsetX) => (
@@ -106,7 +109,7 @@ export function LightningFigure() {
     <>
       <DistantHills profile="M0 120L130 130L178 100L214 122L262 104L320 126" />
       <Terrain profile="M0 140C30 134 44 112 72 112C116 112 128 168 180 170H320" />
-      <Cloud x={84} y={42} scale={1.05} />
+      <Cloud x={84} y={43} />
       <Trees
         trees={[
           [72, 112, 36],
@@ -131,7 +134,7 @@ export function LightningFigure() {
       <Annotations>
         <Label x={184} y={66} text="Tall, high and alone" color="error" />
         <Label x={76} y={183} text="Ground current" color="error" />
-        <Label x={240} y={190} text="Less risk, not safe" />
+        <Label x={240} y={189} text="Less risk, not safe" />
       </Annotations>
     </>
   );
