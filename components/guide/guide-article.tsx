@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   summary: { fontSize: 18, lineHeight: 26 },
   paragraph: { lineHeight: 25 },
   action: { paddingVertical: spacing.sm },
-  actionNumber: { minWidth: spacing.md },
+  actionNumber: { minWidth: spacing.gutter },
   actionText: { flex: 1 },
 });
