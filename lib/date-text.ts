@@ -1,0 +1,44 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+const dayFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
+const dayAndYearFormat = new Intl.DateTimeFormat(undefined, {
+  month: 'short',
+  day: 'numeric',
+  year: 'numeric',
+});
+
+export function formatDay(date: Date, now: Date): string {
+  const daysAgo = differenceInCalendarDays(now, date);
+  if (daysAgo === 0) return 'Today';
+  if (daysAgo === 1) return 'Yesterday';
+  return (date.getFullYear() === now.getFullYear() ? dayFormat : dayAndYearFormat).format(date);
+}
+
+// Times use no cached formatter: it would keep its time zone after the phone has changed zone.
+export function formatTime(date: Date): string {
+  return lowercaseDayPeriod(
+    date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' }),
+  );
+}
+
+export function formatHour(date: Date): string {
+  return lowercaseDayPeriod(date.toLocaleTimeString(undefined, { hour: 'numeric' }));
+}
+
+export function formatAge(date: Date, now: Date): string {
+  if (now.getTime() - date.getTime() < 60_000) return 'just now';
+  return formatDistanceStrict(date, now, { addSuffix: true, roundingMethod: 'floor' });
+}
+
+export function formatDuration(durationMs: number): string {
+  const minuteCount = Math.ceil(durationMs / 60_000);
+  const hours = Math.floor(minuteCount / 60);
+  const minutes = minuteCount % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+function lowercaseDayPeriod(time: string): string {
+  return time.replace(/\s([AP]M)/, (_, period: string) => `\u00a0${period.toLowerCase()}`);
+}

@@ -1,0 +1,35 @@
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+/** Trims `text` and replaces each run of whitespace, line breaks included, with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Removes the differences that a search ignores: case, accents, spacing and curly apostrophes. */
+export function normalizeForSearch(text: string): string {
+  return collapseWhitespace(text)
+    .toLowerCase()
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’øłđıßæœς]/g, (letter) => LETTERS_WITHOUT_DECOMPOSITION[letter] ?? letter);
+}
+
+const LETTERS_WITHOUT_DECOMPOSITION: Record<string, string> = {
+  '‘': "'",
+  '’': "'",
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+
+/** Formats a count with a noun that has a regular plural, such as "3 sites". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
