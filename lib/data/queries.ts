@@ -1,0 +1,72 @@
+import { useSuspenseQueries, useSuspenseQuery } from '@tanstack/react-query';
+
+import { DEFAULT_APP_STATE, type AppState } from '@/lib/app-state';
+import { createEmptyLayout, type Layout } from '@/lib/layout';
+import { useServices } from '@/lib/services/context';
+import type { Site } from '@/lib/site';
+import type { Units } from '@/lib/units';
+
+import { ALL_COLLECTIONS, collections, type Collection } from './collections';
+import { getCollectionQuery } from './store';
+import { useStore } from './use-store';
+
+// Every collection is loaded before the first screen mounts, so these hooks never suspend.
+
+/** Re-renders only when the result of `select` changes. */
+function useRecords<Item, Result>(
+  collection: Collection<Item>,
+  select: (records: Item[]) => Result,
+): Result {
+  const query = getCollectionQuery(useStore(), collection);
+  return useSuspenseQuery({ ...query, select: ({ records }) => select(records) }).data;
+}
+
+function useSiteRecord<Item extends { siteId: string }>(
+  collection: Collection<Item>,
+  siteId: string,
+) {
+  return useRecords(collection, (records) => records.find((record) => record.siteId === siteId));
+}
+
+export function useSites(): Site[] {
+  return useRecords(collections.sites, (sites) => sites);
+}
+
+export function useSite(siteId: string | null): Site | undefined {
+  return useRecords(collections.sites, (sites) => sites.find((site) => site.id === siteId));
+}
+
+export function useSetting<Key extends keyof AppState>(key: Key): AppState[Key] {
+  return useRecords(collections.appState, ([appState = DEFAULT_APP_STATE]) => appState[key]);
+}
+
+/** An `activeSiteId` without a matching site reads as no active site. */
+export function useActiveSite(): Site | undefined {
+  return useSite(useSetting('activeSiteId'));
+}
+
+export function useUnits(): Units {
+  const { locale } = useServices();
+  return useSetting('units') ?? locale.getUnits();
+}
+
+export function useLayout(siteId: string): Layout {
+  return useSiteRecord(collections.layouts, siteId) ?? createEmptyLayout(siteId);
+}
+
+export function useChecklist(siteId: string) {
+  return useSiteRecord(collections.checklists, siteId);
+}
+
+export function useCachedWindHint(siteId: string) {
+  return useSiteRecord(collections.windHints, siteId);
+}
+
+export function useInvalidRecordCount(): number {
+  const store = useStore();
+  return useSuspenseQueries({
+    queries: ALL_COLLECTIONS.map((collection) => getCollectionQuery(store, collection)),
+    combine: (results) =>
+      results.reduce((count, { data }) => count + data.invalidRecords.length, 0),
+  });
+}

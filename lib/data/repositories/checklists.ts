@@ -1,0 +1,32 @@
+import { collections } from '../collections';
+import {
+  deleteSiteRecord,
+  findSiteRecord,
+  omitSiteRecord,
+  updateRecords,
+  type Store,
+} from '../store';
+import { findSite } from './sites';
+
+export async function toggleChecklistItem(
+  store: Store,
+  { siteId, itemId }: { siteId: string; itemId: string },
+): Promise<void> {
+  // A retry can run after the site was deleted.
+  if (!(await findSite(store, siteId))) return;
+  const previousIds =
+    (await findSiteRecord(store, collections.checklists, siteId))?.checkedItemIds ?? [];
+  const checkedItemIds = previousIds.includes(itemId)
+    ? previousIds.filter((id) => id !== itemId)
+    : [...previousIds, itemId];
+  const updatedAt = store.services.clock.getNow().toISOString();
+
+  await updateRecords(store, collections.checklists, (checklists) => [
+    { siteId, checkedItemIds, updatedAt },
+    ...omitSiteRecord(checklists, siteId),
+  ]);
+}
+
+export function resetChecklist(store: Store, siteId: string): Promise<void> {
+  return deleteSiteRecord(store, collections.checklists, siteId);
+}
