@@ -140,7 +140,7 @@ export const spacing = {
 } as const;
 export const radii = { control: 12, card: 16, full: 999 } as const;
 export const touchTarget = { minimum: 48, primary: 54 } as const;
-export const durationsMs = { fast: 150, standard: 220 } as const;
+export const durationsMs = { snap: 80, fast: 150, standard: 220 } as const;
 
 /** Status tones, each with a foreground token and the container token that it is legible on. */
 export const tones = {

@@ -13,8 +13,17 @@ export function getAreaKey(areaTag: string | null): string {
     .toLowerCase();
 }
 
+// Several mounted screens need the same grouping. The site list is immutable.
+const areaCache = new WeakMap<Site[], Area[]>();
+
 /** Groups sites by area key. The area with the newest site comes first. */
-export function groupSitesByArea(sites: Site[]): Area[] {
+export function getAreas(sites: Site[]): Area[] {
+  const areas = areaCache.get(sites) ?? groupSitesByArea(sites);
+  areaCache.set(sites, areas);
+  return areas;
+}
+
+function groupSitesByArea(sites: Site[]): Area[] {
   const areasByKey = new Map<string, Area>();
   for (const site of [...sites].sort(compareNewestFirst)) {
     const key = getAreaKey(site.areaTag);
@@ -25,8 +34,4 @@ export function groupSitesByArea(sites: Site[]): Area[] {
     areasByKey.set(key, area);
   }
   return [...areasByKey.values()];
-}
-
-export function getSitesInArea(sites: Site[], areaKey: string): Site[] {
-  return sites.filter((site) => getAreaKey(site.areaTag) === areaKey);
 }

@@ -8,9 +8,18 @@ export type Comparison = { leader: Site | null; headline: string; reason: string
 
 const MAX_REASON_COUNT = 2;
 
+/** Orders by score, with every site that has a danger after those that have none. */
+export function rankSites(sites: Site[]): Site[] {
+  const getDangerRank = (site: Site) => (getPrimaryDanger(site) ? 1 : 0);
+  return [...sites].sort(
+    (first, second) =>
+      getDangerRank(first) - getDangerRank(second) || compareHighestScoreFirst(first, second),
+  );
+}
+
 /** Names the best of `sites`, which share an area. A site with a danger never leads. */
 export function compareSites(sites: Site[]): Comparison {
-  const rankedSites = [...sites].sort(compareHighestScoreFirst);
+  const rankedSites = rankSites(sites);
   const safeSites = rankedSites.filter((site) => !getPrimaryDanger(site));
   const [best, runnerUp] = safeSites;
 

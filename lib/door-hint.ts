@@ -1,4 +1,6 @@
 import { getAngleBetween } from './bearing';
+import { describeWind } from './signal-text';
+import type { Signals } from './site';
 
 export type DoorHint =
   | { status: 'warning' | 'crosswind' | 'good'; angleDeg: number }
@@ -30,4 +32,14 @@ export function formatDoorHint(hint: DoorHint): string {
         ? 'Door faces straight downwind – good'
         : `Door faces ${180 - hint.angleDeg}° off downwind – good`;
   }
+}
+
+/** Returns the second line of the hint. */
+export function describeDoorHint(
+  hint: DoorHint,
+  wind: Pick<Signals, 'windFromDeg' | 'windStrength'>,
+): string {
+  if (hint.status === 'noWind') return 'Set the wind to check the door';
+  if (hint.status !== 'warning') return describeWind(wind);
+  return `${hint.angleDeg === 0 ? 'Head on' : `${hint.angleDeg}° off the wind`}. Rain will blow in.`;
 }

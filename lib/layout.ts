@@ -49,7 +49,7 @@ export function getMarker(layout: Layout, markerId: MarkerId): Marker | null {
   return markerId === 'water' ? layout.water : (layout.trees[markerId] ?? null);
 }
 
-/** Moves the marker to `marker`, or removes it when `marker` is null. */
+/** Adds or moves the marker with `markerId`, or removes it when `marker` is null. */
 export function setMarker(layout: Layout, markerId: MarkerId, marker: Marker | null): Layout {
   if (markerId === 'water') return { ...layout, water: marker };
   const replacement = marker ? [marker] : [];

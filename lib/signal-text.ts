@@ -1,7 +1,7 @@
+import { getCompassPoint } from './bearing';
 import type { ScoreBand, ScoredSignals, ScoreFactor } from './score';
 import type { Ground, Signals, TreeCover, WaterDistance, WaterType, WindStrength } from './site';
 import type { Units } from './units';
-import { getCompassPoint } from './bearing';
 
 export const WIND_STRENGTH_LABELS: Record<WindStrength, string> = {
   calm: 'Calm',

@@ -137,7 +137,6 @@ export function hasUnsavedChanges(draft: Draft, values: SiteFormValues): boolean
 }
 
 /** A draft is outdated once its site was saved or deleted without the draft being cleared. */
-export function isDraftCurrent(draft: Draft, sites: Site[]): boolean {
-  const site = sites.find(({ id }) => id === draft.siteId);
+export function isDraftCurrent(draft: Draft, site: Site | undefined): boolean {
   return (site?.updatedAt ?? null) === draft.baseUpdatedAt;
 }

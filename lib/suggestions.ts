@@ -1,17 +1,17 @@
-import { getAreaKey, getSitesInArea, UNTAGGED_AREA_KEY, type Area } from './area-tag';
+import { getAreaKey, UNTAGGED_AREA_KEY, type Area } from './area-tag';
 import { calculateDistance, getSitePosition, type Position } from './position';
-import type { Site } from './site';
 import { MAX_NAME_LENGTH } from './site-form';
 import { collapseWhitespace, countCodePoints, normalizeForSearch } from './text';
 
 const NEARBY_RADIUS_M = 2000;
 const MAX_AREA_SUGGESTIONS = 3;
 
-export type AreaSuggestion = { label: string; isNearby: boolean };
+export type AreaSuggestion = { key: string; label: string; searchText: string; isNearby: boolean };
 
 /** Suggests an unused name: "Spot 1", or "North Fork 3" for the third site of that area. */
-export function suggestSiteName(sites: Site[], areaText: string): string {
-  const areaSites = getSitesInArea(sites, getAreaKey(areaText));
+export function suggestSiteName(areas: Area[], areaText: string): string {
+  const areaKey = getAreaKey(areaText);
+  const areaSites = areas.find((area) => area.key === areaKey)?.sites ?? [];
   const usedNames = new Set(areaSites.map((site) => site.name.toLowerCase()));
   const prefix = collapseWhitespace(areaText) || 'Spot';
 
@@ -21,22 +21,30 @@ export function suggestSiteName(sites: Site[], areaText: string): string {
   return countCodePoints(name) <= MAX_NAME_LENGTH ? name : `Spot ${number}`;
 }
 
-/** Suggests areas that contain `areaText`: those within 2 km by distance, then the most recent. */
-export function suggestAreas(
-  areas: Area[],
+/** Orders the tagged areas: those within 2 km by distance, then the rest in their given order. */
+export function rankAreas(areas: Area[], position: Position | null): AreaSuggestion[] {
+  return areas
+    .filter((area) => area.key !== UNTAGGED_AREA_KEY)
+    .map((area) => ({ area, distanceM: getCappedDistance(area, position) }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ area: { key, label }, distanceM }) => ({
+      key,
+      label,
+      searchText: normalizeForSearch(label),
+      isNearby: distanceM < NEARBY_RADIUS_M,
+    }));
+}
+
+/** Keeps the first suggestions that contain `areaText` without already matching it. */
+export function filterAreaSuggestions(
+  suggestions: AreaSuggestion[],
   areaText: string,
-  position: Position | null,
 ): AreaSuggestion[] {
   const query = normalizeForSearch(areaText);
   const currentKey = getAreaKey(areaText);
-
-  return areas
-    .filter((area) => area.key !== UNTAGGED_AREA_KEY && area.key !== currentKey)
-    .filter((area) => normalizeForSearch(area.label).includes(query))
-    .map((area) => ({ label: area.label, distanceM: getCappedDistance(area, position) }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(0, MAX_AREA_SUGGESTIONS)
-    .map(({ label, distanceM }) => ({ label, isNearby: distanceM < NEARBY_RADIUS_M }));
+  return suggestions
+    .filter(({ key, searchText }) => key !== currentKey && searchText.includes(query))
+    .slice(0, MAX_AREA_SUGGESTIONS);
 }
 
 /** Returns the distance to the area's nearest site, capped so that all distant areas tie. */

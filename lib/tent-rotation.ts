@@ -15,7 +15,7 @@ const DOOR_BEARINGS = Array.from(
   (_, index) => index * ROTATION_STEP_DEG,
 );
 
-export function hasNoticeableSlope({ slopeDeg }: SlopeSignals): boolean {
+export function hasNoticeableSlope({ slopeDeg }: Pick<Signals, 'slopeDeg'>): boolean {
   return slopeDeg >= NOTICEABLE_SLOPE_DEG;
 }
 

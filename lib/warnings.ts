@@ -3,7 +3,7 @@ import type { GuideTopicId } from './guide-topic';
 import { isSheltered, PENALTY_FREE_SLOPE_DEG } from './score';
 import type { Signals } from './site';
 
-export type WarningSignals = Omit<Signals, 'slopeHeadingDeg'>;
+type DangerSignals = Omit<Signals, 'slopeHeadingDeg' | 'windFromDeg'>;
 
 export type Caution = { severity: 'caution'; text: string; topicIds: GuideTopicId[] };
 /** `label` is the short form that replaces the score's word. */
@@ -14,15 +14,15 @@ export const DANGEROUS_SLOPE_DEG = 13;
 const AVALANCHE_SLOPE_DEG = 30;
 
 /** Returns every warning that applies, dangers first. */
-export function getWarnings(signals: WarningSignals): Warning[] {
+export function getWarnings(signals: Signals): Warning[] {
   return [...getDangers(signals), ...getCautions(signals)];
 }
 
-export function getPrimaryDanger(signals: WarningSignals): Danger | undefined {
+export function getPrimaryDanger(signals: DangerSignals): Danger | undefined {
   return getDangers(signals)[0];
 }
 
-function getDangers(signals: WarningSignals): Danger[] {
+function getDangers(signals: DangerSignals): Danger[] {
   const { slopeDeg, ground, waterDistance, waterType } = signals;
   const dangers: Danger[] = [];
   const addDanger = (label: string, text: string, topicId: GuideTopicId) =>
@@ -49,7 +49,7 @@ function getDangers(signals: WarningSignals): Danger[] {
   return dangers;
 }
 
-function getCautions(signals: WarningSignals): Caution[] {
+function getCautions(signals: Signals): Caution[] {
   const { slopeDeg, ground, waterDistance, windFromDeg } = signals;
   const cautions: Caution[] = [];
   const addCaution = (text: string, ...topicIds: GuideTopicId[]) =>

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { formatHour } from './date-text';
 import { getDoorHint, type DoorStatus } from './door-hint';
+import { describeWind } from './signal-text';
 import { createRangeSchema, timestampSchema, type Signals, type WindStrength } from './site';
 
 const windHourSchema = v.object({
@@ -53,6 +54,10 @@ export function getHourWind(hour: WindHour): Pick<Signals, 'windFromDeg' | 'wind
     windStrength,
     windFromDeg: windStrength === 'calm' ? null : Math.round(hour.windFromDeg) % 360,
   };
+}
+
+export function describeHour(hour: WindHour): string {
+  return `Forecast for ${formatHour(new Date(hour.time))}: ${describeWind(getHourWind(hour)).toLowerCase()}`;
 }
 
 export function getHourDoorStatus(hour: WindHour, doorBearingDeg: number): DoorStatus {

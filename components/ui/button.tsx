@@ -15,6 +15,8 @@ type Props = {
   variant?: Variant;
   icon?: IconName;
   disabled?: boolean;
+  /** Shares the width of a row equally with its siblings. */
+  fill?: boolean;
   accessibleName?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -32,6 +34,7 @@ export function Button({
   variant = 'secondary',
   icon,
   disabled,
+  fill,
   accessibleName,
   style,
 }: Props) {
@@ -43,7 +46,7 @@ export function Button({
       aria-label={accessibleName ?? label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], fill && styles.fill, style]}
     >
       {icon && <Icon name={icon} color={color} />}
       <AppText
@@ -72,6 +75,7 @@ const useThemedStyles = createStyleHook((palette) =>
       borderRadius: radii.control,
       borderWidth: 1,
     },
+    fill: { flex: 1, alignSelf: 'stretch' },
     label: { flexShrink: 1 },
     primary: { backgroundColor: palette.primary, borderColor: palette.primary },
     secondary: { backgroundColor: palette.surface, borderColor: palette.outline },

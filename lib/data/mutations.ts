@@ -3,6 +3,8 @@ import { use } from 'react';
 
 import type { Draft } from '@/lib/site-form';
 
+import { quarantineCollection } from './collection-storage';
+import type { Collection } from './collections';
 import { ReportWriteContext, type ReportWrite } from './failed-writes';
 import { deleteAllData, updateAppState } from './repositories/app-state';
 import { resetChecklist, toggleChecklistItem } from './repositories/checklists';
@@ -74,6 +76,12 @@ export function useDeleteSite() {
 
 export function useDeleteAllData() {
   return useTrackedWrite<void, void>(deleteAllData);
+}
+
+export function useQuarantineCollection() {
+  return useTrackedWrite(({ services }, collection: Collection<unknown>) =>
+    quarantineCollection(services.storage, collection, services.clock.getNow()),
+  );
 }
 
 export function useImportPhoto() {

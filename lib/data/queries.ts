@@ -1,13 +1,16 @@
-import { useSuspenseQueries, useSuspenseQuery } from '@tanstack/react-query';
+import { useQuery, useSuspenseQueries, useSuspenseQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { DEFAULT_APP_STATE, type AppState } from '@/lib/app-state';
+import { getAreas, type Area } from '@/lib/area-tag';
 import { createEmptyLayout, type Layout } from '@/lib/layout';
 import { useServices } from '@/lib/services/context';
 import type { Site } from '@/lib/site';
+import { isDraftCurrent, type Draft } from '@/lib/site-form';
 import type { Units } from '@/lib/units';
 
 import { ALL_COLLECTIONS, collections, type Collection } from './collections';
-import { getCollectionQuery } from './store';
+import { getCachedRecords, getCollectionQuery } from './store';
 import { useStore } from './use-store';
 
 // Every collection is loaded before the first screen mounts, so these hooks never suspend.
@@ -32,12 +35,30 @@ export function useSites(): Site[] {
   return useRecords(collections.sites, (sites) => sites);
 }
 
+export function useAreas(): Area[] {
+  return getAreas(useSites());
+}
+
+export function useArea(areaKey: string | null): Area | undefined {
+  return useAreas().find((area) => area.key === areaKey);
+}
+
 export function useSite(siteId: string | null): Site | undefined {
   return useRecords(collections.sites, (sites) => sites.find((site) => site.id === siteId));
 }
 
 export function useSetting<Key extends keyof AppState>(key: Key): AppState[Key] {
   return useRecords(collections.appState, ([appState = DEFAULT_APP_STATE]) => appState[key]);
+}
+
+/** Also works on the storage error screen, where the settings may be what failed to load. */
+export function useAppearance(): AppState['appearance'] | 'red' {
+  const { data } = useQuery({
+    ...getCollectionQuery(useStore(), collections.appState),
+    select: ({ records: [appState = DEFAULT_APP_STATE] }) =>
+      appState.redLightEnabled ? 'red' : appState.appearance,
+  });
+  return data ?? DEFAULT_APP_STATE.appearance;
 }
 
 /** An `activeSiteId` without a matching site reads as no active site. */
@@ -60,6 +81,17 @@ export function useChecklist(siteId: string) {
 
 export function useCachedWindHint(siteId: string) {
   return useSiteRecord(collections.windHints, siteId);
+}
+
+/** The stored draft at the time of the call. The caller does not re-render when it changes. */
+export function useInitialDraft(): { draft: Draft; site: Site | undefined } | null {
+  const store = useStore();
+  const [initialDraft] = useState(() => {
+    const [draft] = getCachedRecords(store, collections.draft);
+    const site = getCachedRecords(store, collections.sites).find(({ id }) => id === draft?.siteId);
+    return draft && isDraftCurrent(draft, site) ? { draft, site } : null;
+  });
+  return initialDraft;
 }
 
 export function useInvalidRecordCount(): number {

@@ -47,6 +47,12 @@ export async function readRecords<Item>(
   return records;
 }
 
+export function getCachedRecords<Item>(store: Store, collection: Collection<Item>): Item[] {
+  return (
+    store.queryClient.getQueryData(getCollectionQuery(store, collection).queryKey)?.records ?? []
+  );
+}
+
 /** Writes the result of `update`. The cache, and with it the UI, changes only after the write. */
 export async function updateRecords<Item>(
   store: Store,
