@@ -1,0 +1,102 @@
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/stack';
+import { TextField } from '@/components/ui/text-field';
+import { typography } from '@/constants/theme';
+import { useAreas } from '@/lib/data/queries';
+import { filterAreaSuggestions, rankAreas, suggestSiteName } from '@/lib/suggestions';
+
+import type { SectionProps } from './use-site-form';
+
+export function NameField({ form }: SectionProps) {
+  const { field, fieldState } = useController({ control: form.control, name: 'name' });
+
+  return (
+    <TextField
+      label="Name"
+      placeholder="Name this spot"
+      value={field.value}
+      onChangeText={field.onChange}
+      errorMessage={fieldState.error?.message}
+      returnKeyType="done"
+      style={styles.name}
+    >
+      {field.value.trim() === '' && <NameSuggestion form={form} onSelect={field.onChange} />}
+    </TextField>
+  );
+}
+
+function NameSuggestion({ form, onSelect }: SectionProps & { onSelect: (name: string) => void }) {
+  const areas = useAreas();
+  const name = useWatch({
+    control: form.control,
+    name: 'areaTag',
+    compute: (areaText) => suggestSiteName(areas, areaText),
+  });
+
+  return (
+    <Row>
+      <Chip
+        icon="plus"
+        label={name}
+        accessibleName={`Name it ${name}`}
+        onPress={() => onSelect(name)}
+      />
+    </Row>
+  );
+}
+
+export function AreaField({ form }: SectionProps) {
+  const { field, fieldState } = useController({ control: form.control, name: 'areaTag' });
+  const position = useWatch({ control: form.control, name: 'position' });
+  const rankedAreas = rankAreas(useAreas(), position);
+  const suggestions = filterAreaSuggestions(rankedAreas, field.value);
+
+  return (
+    <TextField
+      label="Area"
+      placeholder="Optional: groups spots to compare"
+      value={field.value}
+      onChangeText={field.onChange}
+      errorMessage={fieldState.error?.message}
+      autoCapitalize="words"
+      autoCorrect={false}
+      returnKeyType="done"
+    >
+      {suggestions.length > 0 && (
+        <Row wrap>
+          {suggestions.map(({ label, isNearby }) => (
+            <Chip
+              key={label}
+              icon={isNearby ? 'map-marker-radius-outline' : 'tag-outline'}
+              label={label}
+              accessibleName={isNearby ? `Area ${label}, nearby` : `Area ${label}`}
+              onPress={() => field.onChange(label)}
+            />
+          ))}
+        </Row>
+      )}
+    </TextField>
+  );
+}
+
+export function NotesField({ form }: SectionProps) {
+  const { field, fieldState } = useController({ control: form.control, name: 'notes' });
+
+  return (
+    <TextField
+      multiline
+      label="Notes"
+      placeholder="Anything to remember next time"
+      value={field.value}
+      onChangeText={field.onChange}
+      errorMessage={fieldState.error?.message}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { fontFamily: typography.subheading.fontFamily, fontSize: typography.subheading.fontSize },
+});
