@@ -1,0 +1,50 @@
+import { DangerLabel } from '@/components/score/danger-label';
+import { ScoreRing } from '@/components/score/score-ring';
+import { ActiveBadge } from '@/components/site-list/active-badge';
+import { AppText } from '@/components/ui/app-text';
+import { Column, Row } from '@/components/ui/stack';
+import { getAreaKey } from '@/lib/area-tag';
+import { compareSites } from '@/lib/comparison';
+import { useArea } from '@/lib/data/queries';
+import { useNow } from '@/lib/hooks/use-now';
+import { getScoreBand } from '@/lib/score';
+import { SCORE_BAND_LABELS } from '@/lib/signal-text';
+import type { Site } from '@/lib/site';
+import { formatAreaAndDay } from '@/lib/site-text';
+import { countCodePoints } from '@/lib/text';
+import { getPrimaryDanger } from '@/lib/warnings';
+
+const MAX_TITLE_SIZED_NAME_LENGTH = 14;
+
+export function SiteSummary({ site, isActive }: { site: Site; isActive: boolean }) {
+  const now = useNow();
+  const area = useArea(site.areaTag === null ? null : getAreaKey(site.areaTag));
+  const danger = getPrimaryDanger(site);
+  const isBest = area !== undefined && compareSites(area.sites).leader?.id === site.id;
+
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <AppText variant="overline">{formatAreaAndDay(site, now)}</AppText>
+        <AppText
+          role="heading"
+          variant={countCodePoints(site.name) > MAX_TITLE_SIZED_NAME_LENGTH ? 'heading' : 'title'}
+        >
+          {site.name}
+        </AppText>
+        <Row wrap>
+          {isActive && <ActiveBadge />}
+          {danger ? (
+            <DangerLabel danger={danger} />
+          ) : (
+            <AppText variant="small" color="onSurfaceVariant">
+              {SCORE_BAND_LABELS[getScoreBand(site.score)]}
+              {isBest && ` · best of ${area.sites.length} here`}
+            </AppText>
+          )}
+        </Row>
+      </Column>
+      <ScoreRing large score={site.score} />
+    </Row>
+  );
+}

@@ -1,0 +1,51 @@
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { spacing } from '@/constants/theme';
+import type { Area } from '@/lib/area-tag';
+import { formatCount } from '@/lib/text';
+
+type Props = {
+  areas: Area[];
+  siteCount: number;
+  /** Null shows all sites. */
+  selectedKey: string | null;
+  onSelect: (areaKey: string | null) => void;
+};
+
+export function AreaFilter({ areas, siteCount, selectedKey, onSelect }: Props) {
+  const options = [
+    { key: null, label: 'All', count: siteCount },
+    ...areas.map(({ key, label, sites }) => ({ key, label, count: sites.length })),
+  ];
+
+  return (
+    <FlatList
+      horizontal
+      role="radiogroup"
+      aria-label="Filter by area"
+      data={options}
+      keyExtractor={({ key }) => (key === null ? 'all' : `area:${key}`)}
+      renderItem={({ item: { key, label, count } }) => (
+        <Chip
+          label={label}
+          count={count}
+          accessibleName={`${label}, ${formatCount(count, 'site')}`}
+          selected={key === selectedKey}
+          onPress={() => onSelect(key)}
+        />
+      )}
+      initialNumToRender={5}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.gutter },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+});
