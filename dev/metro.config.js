@@ -1,0 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+// The app's source and node_modules are outside this project root.
+module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
