@@ -3,7 +3,6 @@ import { createDeviceServices } from '@/lib/device';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-
 import { BrowserPreview } from './browser/browser-preview';
 import { createFakeWindHintSource } from './fakes/wind-hint-sources';
 

@@ -17,13 +17,11 @@ export function formatDay(date: Date, now: Date): string {
 
 // Times use no cached formatter: it would keep its time zone after the phone has changed zone.
 export function formatTime(date: Date): string {
-  return lowercaseDayPeriod(
-    date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' }),
-  );
+  return restyleTime(date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' }));
 }
 
 export function formatHour(date: Date): string {
-  return lowercaseDayPeriod(date.toLocaleTimeString(undefined, { hour: 'numeric' }));
+  return restyleTime(date.toLocaleTimeString(undefined, { hour: 'numeric' }));
 }
 
 export function formatAge(date: Date, now: Date): string {
@@ -39,6 +37,7 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-function lowercaseDayPeriod(time: string): string {
-  return time.replace(/\s([AP]M)/, (_, period: string) => `\u00a0${period.toLowerCase()}`);
+/** Lowercases AM and PM, and prevents a line break inside the time. */
+function restyleTime(time: string): string {
+  return time.replace(/[AP]M/, (period) => period.toLowerCase()).replace(/\s/g, '\u00a0');
 }

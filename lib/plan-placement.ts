@@ -1,5 +1,5 @@
 import { getPolarPoint, type Point } from './bearing';
-import type { Layout, Marker } from './layout';
+import { getDoorBearing, type Layout, type Marker } from './layout';
 import {
   GROUND_RADIUS,
   TENT_RADIUS,
@@ -15,6 +15,7 @@ export const LABEL_HEIGHT = 21;
 
 const WIND_ARROW_HALF_WIDTH = 23;
 const SLOPE_ARROW_HALF_WIDTH = 9;
+const DOORWAY_HALF_WIDTH = 8;
 const LABEL_GAP = 3;
 
 type ArrowSignals = Pick<Signals, 'windFromDeg' | 'slopeDeg' | 'slopeHeadingDeg'>;
@@ -99,6 +100,10 @@ export function findFreeMarker(
   const labelCenters = wind ? [wind, slope] : [slope];
   const obstacles = [
     ...getFixedObstacles(signals),
+    ...[90, GROUND_RADIUS].map((distance) => ({
+      ...getPolarPoint(getDoorBearing(layout), distance),
+      radius: DOORWAY_HALF_WIDTH,
+    })),
     ...layout.trees.map((tree) => ({ ...toPlanPoint(tree), radius: TREE_RADIUS })),
     ...(layout.water ? [{ ...toPlanPoint(layout.water), radius: WATER_RADIUS }] : []),
   ];

@@ -23,15 +23,15 @@ export const GROUND_LABELS: Record<Ground, string> = {
 export const WATER_DISTANCE_LABELS: Record<Units, Record<WaterDistance, string>> = {
   metric: {
     none: 'None seen',
-    under60m: 'Under 60 m',
-    '60to200m': '60–200 m',
-    over200m: 'Over 200 m',
+    under60m: 'Under 60\u00a0m',
+    '60to200m': '60–200\u00a0m',
+    over200m: 'Over 200\u00a0m',
   },
   imperial: {
     none: 'None seen',
-    under60m: 'Under 200 ft',
-    '60to200m': '200–650 ft',
-    over200m: 'Over 650 ft',
+    under60m: 'Under 200\u00a0ft',
+    '60to200m': '200–650\u00a0ft',
+    over200m: 'Over 650\u00a0ft',
   },
 };
 

@@ -68,8 +68,8 @@ export function explainSuggestion(signals: PitchSignals): string {
       : 'Any direction works: calm and level.';
   }
   return isSloping
-    ? 'Out of the wind, and as near along the slope as that allows.'
-    : 'Level ground, so the door faces away from the wind.';
+    ? 'Out of the wind, best fit to the slope.'
+    : 'Level ground, so it faces downwind.';
 }
 
 export function getSleepingAdvice(signals: SlopeSignals, doorBearingDeg: number): string | null {

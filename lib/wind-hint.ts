@@ -57,7 +57,7 @@ export function getHourWind(hour: WindHour): Pick<Signals, 'windFromDeg' | 'wind
 }
 
 export function describeHour(hour: WindHour): string {
-  return `Forecast for ${formatHour(new Date(hour.time))}: ${describeWind(getHourWind(hour)).toLowerCase()}`;
+  return `At ${formatHour(new Date(hour.time))}: ${describeWind(getHourWind(hour)).toLowerCase()}`;
 }
 
 export function getHourDoorStatus(hour: WindHour, doorBearingDeg: number): DoorStatus {

@@ -10,20 +10,23 @@ import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column } from '@/components/ui/stack';
 import { COMPASS_MESSAGES } from '@/constants/sensor-messages';
+import { spacing } from '@/constants/theme';
 import { formatAlignment, getAlignment, getSpokenAlignment } from '@/lib/alignment';
 import { formatBearing } from '@/lib/bearing';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { useHeading } from '@/lib/hooks/use-heading';
-import { useIsCompact } from '@/lib/hooks/use-is-compact';
 import { useKeepAwakeOnFocus } from '@/lib/hooks/use-keep-awake-on-focus';
+import { useSingleLineFontSize } from '@/lib/hooks/use-single-line-font-size';
 import { useServices } from '@/lib/services/context';
 
 import type { StackScreenProps } from '../routes';
 
+const LONGEST_INSTRUCTION_EM = 7.6;
+
 export function DoorAlignmentScreen({ navigation, route }: StackScreenProps<'DoorAlignment'>) {
   const { doorBearingDeg } = route.params;
   const { haptics } = useServices();
-  const isCompact = useIsCompact();
+  const fontSize = useSingleLineFontSize('display', LONGEST_INSTRUCTION_EM, spacing.gutter * 2);
   const { reading, problem } = useHeading();
   const [isAligned, setIsAligned] = useState(false);
   const alignment = reading && getAlignment(reading.headingDeg, doorBearingDeg, isAligned);
@@ -64,10 +67,11 @@ export function DoorAlignmentScreen({ navigation, route }: StackScreenProps<'Doo
             <AlignmentCompass alignment={alignment} />
             <Column>
               <AppText
-                variant={isCompact || !alignment ? 'title' : 'display'}
+                variant="display"
                 color={alignment?.isAligned ? 'success' : 'onSurface'}
                 centered
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={1}
+                style={{ fontSize }}
               >
                 {alignment ? formatAlignment(alignment) : 'Finding north…'}
               </AppText>

@@ -26,6 +26,8 @@ import { getWarnings } from '@/lib/warnings';
 
 import type { StackScreenProps } from '../routes';
 
+const MAX_PHOTO_HEIGHT = 220;
+
 export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDetail'>) {
   const { siteId } = route.params;
   const { createId } = useServices();
@@ -53,12 +55,21 @@ export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDe
       <ScreenHeader
         onBack={navigation.goBack}
         action={
-          <Button
-            variant="text"
-            icon="pencil-outline"
-            label="Edit"
-            onPress={() => openForm(createEditDraft(site))}
-          />
+          <Row gap="xxs">
+            {isActive && (
+              <Button
+                variant="text"
+                label="Clear active"
+                onPress={() => updateAppState({ activeSiteId: null })}
+              />
+            )}
+            <Button
+              variant="text"
+              icon="pencil-outline"
+              label="Edit"
+              onPress={() => openForm(createEditDraft(site))}
+            />
+          </Row>
         }
       />
       <ScrollView>
@@ -67,20 +78,18 @@ export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDe
             aria-label="View photo"
             onPress={() => navigation.navigate('Photo', { photoUri })}
           >
-            <SitePhoto photoUri={photoUri} variant="cover" style={{ height: height * 0.25 }} />
+            <SitePhoto
+              photoUri={photoUri}
+              variant="cover"
+              style={{ height: Math.min(MAX_PHOTO_HEIGHT, height / 4) }}
+            />
           </Touchable>
         ) : (
           <SitePhoto photoUri={null} variant="cover" style={styles.placeholder} />
         )}
         <Column gap="md" style={styles.content}>
           <SiteSummary site={site} isActive={isActive} />
-          {isActive && (
-            <Button
-              icon="flag-off-outline"
-              label="Clear active"
-              onPress={() => updateAppState({ activeSiteId: null })}
-            />
-          )}
+
           <Divider />
           <ScoreBreakdown signals={site} />
           <WarningList

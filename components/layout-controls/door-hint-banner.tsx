@@ -1,12 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { usePalette } from '@/components/ui/theme';
-import { radii, spacing, tones, typography } from '@/constants/theme';
+import { radii, spacing, tones } from '@/constants/theme';
 import { formatDoorHint, type DoorHint } from '@/lib/door-hint';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import { useSingleLineFontSize } from '@/lib/hooks/use-single-line-font-size';
 
 import { DOOR_STATUS_STYLES } from './door-status-style';
 
@@ -15,15 +16,12 @@ const LONGEST_HINT_EM = 18;
 
 export function DoorHintBanner({ hint, detail }: { hint: DoorHint; detail: string }) {
   const palette = usePalette();
-  const { width } = useWindowDimensions();
+
   const { tone, icon } = DOOR_STATUS_STYLES[hint.status];
   const { foreground, container } = tones[tone];
   const text = formatDoorHint(hint);
   // Every hint fits on one line, so that the diagram below does not shift during a drag.
-  const fontSize = Math.min(
-    typography.subheading.fontSize,
-    (width - HORIZONTAL_CHROME) / LONGEST_HINT_EM,
-  );
+  const fontSize = useSingleLineFontSize('subheading', LONGEST_HINT_EM, HORIZONTAL_CHROME);
   useAnnouncement(text);
 
   return (

@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/app-text';
 import { CenteredSvg } from '@/components/ui/centered-svg';
+import { HorizontalList } from '@/components/ui/horizontal-list';
 import { usePalette } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing, tones } from '@/constants/theme';
@@ -26,12 +27,7 @@ export function WindHourList({ hours, doorBearingDeg, selectedHour, onSelectHour
   const units = useUnits();
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.list}
-    >
+    <HorizontalList>
       {hours.map((hour) => {
         const isSelected = hour.time === selectedHour?.time;
         const { tone, label } = DOOR_STATUS_STYLES[getHourDoorStatus(hour, doorBearingDeg)];
@@ -75,13 +71,11 @@ export function WindHourList({ hours, doorBearingDeg, selectedHour, onSelectHour
           </Touchable>
         );
       })}
-    </ScrollView>
+    </HorizontalList>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { marginHorizontal: -spacing.gutter },
-  list: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
   hour: {
     minWidth: 84,
     alignItems: 'center',

@@ -31,13 +31,13 @@ const KINDS = {
     label: 'Wind from',
     caption: 'from',
     color: 'windStroke',
-    arrowPath: 'M0 -50V-36M0 36V51M-6 45L0 51L6 45',
+    arrowPath: 'M0 -48V-36M0 35V49M-5 44L0 49L5 44',
   },
   downhill: {
     label: 'Downhill',
     caption: 'down',
     color: 'slopeStroke',
-    arrowPath: 'M0 50V36M0 -36V-51M-6 -45L0 -51L6 -45',
+    arrowPath: 'M0 48V36M0 -35V-49M-5 -44L0 -49L5 -44',
   },
 } as const;
 

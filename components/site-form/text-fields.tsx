@@ -2,7 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/stack';
+import { HorizontalList } from '@/components/ui/horizontal-list';
 import { TextField } from '@/components/ui/text-field';
 import { typography } from '@/constants/theme';
 import { useAreas } from '@/lib/data/queries';
@@ -16,15 +16,16 @@ export function NameField({ form }: SectionProps) {
   return (
     <TextField
       label="Name"
-      placeholder="Name this spot"
+      placeholder="Name it"
       value={field.value}
       onChangeText={field.onChange}
       errorMessage={fieldState.error?.message}
       returnKeyType="done"
       style={styles.name}
-    >
-      {field.value.trim() === '' && <NameSuggestion form={form} onSelect={field.onChange} />}
-    </TextField>
+      accessory={
+        field.value.trim() === '' && <NameSuggestion form={form} onSelect={field.onChange} />
+      }
+    />
   );
 }
 
@@ -37,14 +38,12 @@ function NameSuggestion({ form, onSelect }: SectionProps & { onSelect: (name: st
   });
 
   return (
-    <Row>
-      <Chip
-        icon="plus"
-        label={name}
-        accessibleName={`Name it ${name}`}
-        onPress={() => onSelect(name)}
-      />
-    </Row>
+    <Chip
+      icon="plus"
+      label={name}
+      accessibleName={`Name it ${name}`}
+      onPress={() => onSelect(name)}
+    />
   );
 }
 
@@ -66,7 +65,7 @@ export function AreaField({ form }: SectionProps) {
       returnKeyType="done"
     >
       {suggestions.length > 0 && (
-        <Row wrap>
+        <HorizontalList>
           {suggestions.map(({ label, isNearby }) => (
             <Chip
               key={label}
@@ -76,7 +75,7 @@ export function AreaField({ form }: SectionProps) {
               onPress={() => field.onChange(label)}
             />
           ))}
-        </Row>
+        </HorizontalList>
       )}
     </TextField>
   );

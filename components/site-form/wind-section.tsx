@@ -62,7 +62,7 @@ export function WindSection({ form }: SectionProps) {
         }
       >
         <AppText variant="small" color="onSurfaceVariant">
-          Tap the side the wind comes from, or face into it with the phone flat.
+          Tap the side the wind comes from, or face into it.
         </AppText>
         <Button
           label={capture.status === 'reading' ? 'Hold still…' : 'Use compass'}

@@ -1,7 +1,7 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { spacing } from '@/constants/theme';
+import { HORIZONTAL_LIST_PROPS } from '@/components/ui/horizontal-list';
 import type { Area } from '@/lib/area-tag';
 import { formatCount } from '@/lib/text';
 
@@ -21,7 +21,7 @@ export function AreaFilter({ areas, siteCount, selectedKey, onSelect }: Props) {
 
   return (
     <FlatList
-      horizontal
+      {...HORIZONTAL_LIST_PROPS}
       role="radiogroup"
       aria-label="Filter by area"
       data={options}
@@ -37,15 +37,6 @@ export function AreaFilter({ areas, siteCount, selectedKey, onSelect }: Props) {
       )}
       initialNumToRender={5}
       windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.gutter },
-  content: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
-});

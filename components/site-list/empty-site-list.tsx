@@ -33,7 +33,7 @@ export function EmptySiteList({ onCreate }: { onCreate: () => void }) {
     <EmptyState
       artwork={
         <PlanThumbnail
-          size={Math.min(264, height * 0.28)}
+          size={Math.min(264, height * 0.42 - 90)}
           signals={ARTWORK_SIGNALS}
           layout={ARTWORK_LAYOUT}
         />

@@ -53,7 +53,7 @@ export function Button({
         variant="button"
         color={color}
         centered
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={variant === 'text' ? 1.3 : 1.5}
         style={styles.label}
       >
         {label}

@@ -43,7 +43,13 @@ export function Chip({
       style={[styles.chip, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="chip" color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
+      <AppText
+        variant="chip"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {count !== undefined && (
@@ -59,7 +65,8 @@ export function Chip({
 const useThemedStyles = createStyleHook((palette) =>
   StyleSheet.create({
     chip: {
-      maxWidth: '100%',
+      flexShrink: 1,
+      maxWidth: 280,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',

@@ -81,7 +81,11 @@ function ChoiceTile({ option, isSelected, onPress }: TileProps) {
       aria-checked={isSelected}
       aria-label={option.accessibleName ?? option.label}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[
+        styles.tile,
+        option.pictogram !== undefined && styles.pictogramTile,
+        isSelected && styles.selected,
+      ]}
     >
       {option.pictogram && (
         <Svg width={40} height={28} viewBox="0 0 40 28">
@@ -118,6 +122,7 @@ const useThemedStyles = createStyleHook((palette) =>
       borderColor: palette.outline,
       backgroundColor: palette.surface,
     },
+    pictogramTile: { justifyContent: 'flex-start' },
     selected: { backgroundColor: palette.primary, borderColor: palette.primary },
   }),
 );

@@ -20,7 +20,7 @@ type Props = {
 export function ScreenHeader({ title, onBack, backLabel, action }: Props) {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={title !== undefined && styles.side}>
         {backLabel ? (
           <Button variant="text" label={backLabel} onPress={onBack} />
         ) : (
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  side: { flexGrow: 1, minWidth: touchTarget.minimum + spacing.xl, alignItems: 'flex-start' },
+  side: { flex: 1, minWidth: touchTarget.minimum * 2, alignItems: 'flex-start' },
   trailingSide: { alignItems: 'flex-end' },
   title: { flexShrink: 1 },
   tabHeader: {

@@ -39,12 +39,21 @@ export function FieldError({ message }: { message: string | undefined }) {
 type Props = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
   label: string;
   errorMessage?: string;
+  /** A control inside the trailing end of an empty field. */
+  accessory?: ReactNode;
   /** Suggestions, shown under the field. */
   children?: ReactNode;
 };
 
 // There is no maxLength: it counts UTF-16 units and silently cuts pasted text.
-export function TextField({ label, errorMessage, children, style, ...inputProps }: Props) {
+export function TextField({
+  label,
+  errorMessage,
+  accessory,
+  children,
+  style,
+  ...inputProps
+}: Props) {
   const styles = useThemedStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -53,19 +62,22 @@ export function TextField({ label, errorMessage, children, style, ...inputProps 
       <AppText variant="overline" aria-hidden>
         {label}
       </AppText>
-      <AppTextInput
-        {...inputProps}
-        aria-label={label}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[
-          styles.field,
-          inputProps.multiline && styles.multiline,
-          isFocused && styles.focused,
-          errorMessage !== undefined && styles.invalid,
-          style,
-        ]}
-      />
+      <View>
+        <AppTextInput
+          {...inputProps}
+          aria-label={label}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.field,
+            inputProps.multiline && styles.multiline,
+            isFocused && styles.focused,
+            errorMessage !== undefined && styles.invalid,
+            style,
+          ]}
+        />
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
+      </View>
       <FieldError message={errorMessage} />
       {children}
     </Column>
@@ -84,7 +96,7 @@ const useThemedStyles = createStyleHook((palette) =>
       outlineStyle: 'solid',
     },
     field: {
-      minHeight: touchTarget.primary,
+      minHeight: touchTarget.minimum + spacing.xs,
       paddingHorizontal: 14,
       borderRadius: radii.control,
       borderWidth: 1,
@@ -95,7 +107,17 @@ const useThemedStyles = createStyleHook((palette) =>
       minHeight: 120,
       maxHeight: 200,
       paddingVertical: spacing.sm,
+      lineHeight: typography.body.lineHeight,
       textAlignVertical: 'top',
+    },
+    accessory: {
+      position: 'absolute',
+      top: 0,
+      right: spacing.xxs,
+      bottom: 0,
+      maxWidth: '56%',
+      flexDirection: 'row',
+      alignItems: 'center',
     },
     focused: { borderWidth: 2, paddingHorizontal: 13, borderColor: palette.primary },
     invalid: { borderColor: palette.error },

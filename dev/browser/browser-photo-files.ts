@@ -1,4 +1,3 @@
-
 import { encodePhoto } from '@/lib/device/photo-encoder';
 import { getThumbnailUri } from '@/lib/photo-path';
 import type { PhotoFiles } from '@/lib/services/types';

@@ -2,7 +2,6 @@ import { App } from '@/app/app';
 import { useEffect, useState } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-
 import { createBrowserEnvironment, type BrowserEnvironment } from './browser-services';
 import { SimulatorPanel } from './simulator-panel';
 

@@ -123,9 +123,9 @@ export function createSampleNotebook(
           { x: 0.36, y: 0.13 },
           { x: 0.49, y: 0.09 },
           { x: 0.77, y: 0.21 },
-          { x: 0.2, y: 0.78 },
+          { x: 0.88, y: 0.38 },
         ],
-        water: { x: 0.45, y: 0.88 },
+        water: { x: 0.33, y: 0.85 },
       },
     ],
     checklists: [
@@ -145,7 +145,7 @@ export function createLongTextNotebook(now: Date): Notebook {
   const areaTag = 'Upper Middle Fork of the Kings Canyon NW';
   const overrides: Partial<Site>[] = [
     {
-      name: 'The long granite bench above the second footbridge by larches'.slice(0, 60),
+      name: 'The long granite bench above the second footbridge, by a fir',
       areaTag,
       notes: 'Flat, dry and quiet, with room for two tents. '.repeat(22).slice(0, 1000),
     },
