@@ -22,23 +22,19 @@ export function getRemainingDaylight(now: Date, { lat, lon }: Position): Dayligh
   const today = getTimes(0);
   const days = [getTimes(-1), today, getTimes(1)];
 
-  const lightDay = days.find(
-    ({ dawn, dusk }) => dusk && now < dusk && (dawn ?? today.nadir) <= now,
-  );
-  if (lightDay?.dusk) {
-    const startMs = (lightDay.dawn ?? lightDay.nadir).getTime();
-    const elapsedFraction = (now.getTime() - startMs) / (lightDay.dusk.getTime() - startMs);
-    return { phase: 'light', dusk: lightDay.dusk, sunset: lightDay.sunset, elapsedFraction };
-  }
-  if (today.alwaysUp) return { phase: 'polarDay' };
-  if (
-    !today.dusk &&
-    SunCalc.getPosition(today.solarNoon, lat, lon).altitude > CIVIL_TWILIGHT_ALTITUDE_DEG
-  ) {
-    return { phase: 'twilightAllNight' };
+  const duskDay = days.find(({ dusk }) => dusk && dusk > now);
+  const dawn = days.map((day) => day.dawn).find((time) => time && time > now);
+
+  // The next event decides: it is light when dusk comes before dawn.
+  if (duskDay?.dusk && (!dawn || duskDay.dusk < dawn)) {
+    const startMs = (duskDay.dawn ?? duskDay.nadir).getTime();
+    const elapsedFraction = Math.max(0, now.getTime() - startMs) / (duskDay.dusk.getTime() - startMs);
+    return { phase: 'light', dusk: duskDay.dusk, sunset: duskDay.sunset, elapsedFraction };
   }
 
-  const dawn = days.map((day) => day.dawn).find((time) => time && time > now);
+  // Near the poles a day can lack either event, so the sun's altitude decides.
+  const isLight = SunCalc.getPosition(now, lat, lon).altitude > CIVIL_TWILIGHT_ALTITUDE_DEG;
+  if (isLight && !today.dusk) return { phase: today.alwaysUp ? 'polarDay' : 'twilightAllNight' };
   if (!dawn) return { phase: 'polarNight' };
   return { phase: now < today.solarNoon ? 'beforeDawn' : 'afterDark', dawn };
 }

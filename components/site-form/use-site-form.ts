@@ -16,9 +16,9 @@ export type SectionProps = { form: SiteForm };
 
 const resolver = valibotResolver(siteFormSchema);
 
-export function useSiteForm(draft: Draft, initialValues = draft.values) {
+export function useSiteForm(draft: Draft, restoredValues?: SiteFormValues) {
   const form: SiteForm = useForm({
-    defaultValues: initialValues,
+    defaultValues: restoredValues ?? draft.values,
     resolver,
     mode: 'onChange',
     shouldFocusError: false,

@@ -123,3 +123,15 @@ export async function pickJpeg(page, buttonName = 'Choose from library') {
   const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
   await (await fileChooser).setFiles({ name: 'clearing.jpg', mimeType: 'image/jpeg', buffer });
 }
+
+/** Returns the pixel size of each stored photo file, largest first. */
+export function getStoredPhotoSizes(page) {
+  return page.evaluate(async () => {
+    const awaitRequest = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await awaitRequest(indexedDB.open('keyval-store'));
+    const blobs = await awaitRequest(database.transaction('keyval').objectStore('keyval').getAll());
+    blobs.sort((first, second) => second.size - first.size);
+    const images = await Promise.all(blobs.map((blob) => createImageBitmap(blob)));
+    return images.map(({ width, height }, index) => `${blobs[index].type} ${width}×${height}`);
+  });
+}
