@@ -1,6 +1,16 @@
 import { expect, test } from '@playwright/test';
 
-import { dragDoor, getControl, getStoredPhotoSizes, getVisibleText, openScenario, openTab, pickJpeg, tapButtons, tapOption } from './support/app-page.mjs';
+import {
+  dragDoor,
+  getControl,
+  getStoredPhotoSizes,
+  getVisibleText,
+  openScenario,
+  openTab,
+  pickJpeg,
+  tapButtons,
+  tapOption,
+} from './support/app-page.mjs';
 
 const GREEN = 'rgb(30, 107, 67)';
 const RED = 'rgb(174, 50, 38)';
@@ -35,7 +45,11 @@ test('3. Penalties combine', async ({ page }) => {
   await tapOption(page, 'Low point: yes');
   await tapOption(page, 'Dead trees: yes');
   await tapButtons(page, 'Save');
-  await expect(page.getByRole('listitem')).toHaveText([/8° slope−20/, /Dead trees−20/, /Low point−15/]);
+  await expect(page.getByRole('listitem')).toHaveText([
+    /8° slope−20/,
+    /Dead trees−20/,
+    /Low point−15/,
+  ]);
   await expect(getScoreText(page, 45)).toHaveCSS('color', RED);
 });
 
@@ -88,7 +102,11 @@ test('8. Checklist persists', async ({ page }) => {
 
 test('9. Area comparison', async ({ page }) => {
   await openScenario(page, 'empty');
-  for (const [areaTag, ground] of [['north fork', 'Snow'], ['north fork', 'Grass'], ['North Fork ', 'Mud']]) {
+  for (const [areaTag, ground] of [
+    ['north fork', 'Snow'],
+    ['north fork', 'Grass'],
+    ['North Fork ', 'Mud'],
+  ]) {
     await tapButtons(page, 'New site');
     await page.getByLabel('Name', { exact: true }).fill(ground);
     await page.getByLabel('Area', { exact: true }).fill(areaTag);
@@ -100,7 +118,9 @@ test('9. Area comparison', async ({ page }) => {
   // The list recycles its rows, so their order on screen is not their order in the document.
   const getNamesFromTop = () =>
     getControl(page, /, score /).evaluateAll((cards) =>
-      cards.sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y).map((card) => card.ariaLabel.split(',')[0]),
+      cards
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((card) => card.ariaLabel.split(',')[0]),
     );
   await expect.poll(getNamesFromTop).toEqual(['Grass', 'Snow', 'Mud']);
 });

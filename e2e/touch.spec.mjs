@@ -1,6 +1,18 @@
 import { expect, test } from '@playwright/test';
 
-import { createArc, createLine, dragDoor, dragThrough, getCenter, getControl, getStoredPhotoSizes, getVisibleText, openScenario, pickJpeg, tapButtons } from './support/app-page.mjs';
+import {
+  createArc,
+  createLine,
+  dragDoor,
+  dragThrough,
+  getCenter,
+  getControl,
+  getStoredPhotoSizes,
+  getVisibleText,
+  openScenario,
+  pickJpeg,
+  tapButtons,
+} from './support/app-page.mjs';
 
 test.describe('site form', () => {
   test.beforeEach(async ({ page }) => {
@@ -15,12 +27,17 @@ test.describe('site form', () => {
     await getControl(page, 'Layout').waitFor();
     await page.reload();
     await tapButtons(page, /^Spot 1/);
-    await expect(getControl(page, 'Photo of the site', 'img')).toHaveJSProperty('naturalWidth', 1600);
+    await expect(getControl(page, 'Photo of the site', 'img')).toHaveJSProperty(
+      'naturalWidth',
+      1600,
+    );
   });
 
   test('a photo is stored as a 1,600 px JPEG with a thumbnail', async ({ page }) => {
     await pickJpeg(page);
-    await expect.poll(() => getStoredPhotoSizes(page)).toEqual(['image/jpeg 1600×1200', 'image/jpeg 360×270']);
+    await expect
+      .poll(() => getStoredPhotoSizes(page))
+      .toEqual(['image/jpeg 1600×1200', 'image/jpeg 360×270']);
   });
 
   test('saving works offline', async ({ page, context }) => {
@@ -36,7 +53,10 @@ test.describe('site form', () => {
     test.beforeEach(async ({ page }) => {
       field = page.getByLabel('Downhill, in degrees');
       await field.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-      const [north, south] = [await getCenter(getControl(page, 'Downhill north')), await getCenter(getControl(page, 'Downhill south'))];
+      const [north, south] = [
+        await getCenter(getControl(page, 'Downhill north')),
+        await getCenter(getControl(page, 'Downhill south')),
+      ];
       center = { x: north.x, y: (north.y + south.y) / 2 };
     });
 
@@ -63,7 +83,9 @@ test.describe('layout', () => {
   });
 
   test('the hint changes during a drag', async ({ page }) => {
-    await dragDoor(page, 120, 270, { onBeforeRelease: () => expect(getVisibleText(page, 'Door faces into the wind')).toBeVisible() });
+    await dragDoor(page, 120, 270, {
+      onBeforeRelease: () => expect(getVisibleText(page, 'Door faces into the wind')).toBeVisible(),
+    });
   });
 
   test('dragging the tent turns it', async ({ page }) => {
@@ -79,7 +101,10 @@ test.describe('layout', () => {
   });
 
   test('a dragged tree is in its new position after a reload', async ({ page }) => {
-    await dragThrough(page, createLine(await getCenter(getControl(page, 'Tree 3, north-east of the tent')), -170, 160));
+    await dragThrough(
+      page,
+      createLine(await getCenter(getControl(page, 'Tree 3, north-east of the tent')), -170, 160),
+    );
     await page.reload();
     await tapButtons(page, /^Larch bench/, 'Layout');
     await expect(getControl(page, 'Tree 3, south-west of the tent')).toBeVisible();

@@ -7,6 +7,9 @@ test.each([
   [125, 120, false, 'Lined up'],
   [128, 120, true, 'Lined up'],
   [130, 120, true, 'Turn 10° left'],
-])('heading %i° for door %i° (was aligned: %s) reads "%s"', (headingDeg, targetDeg, wasAligned, expected) => {
-  expect(formatAlignment(getAlignment(headingDeg, targetDeg, wasAligned))).toBe(expected);
-});
+])(
+  'heading %i° for door %i° (was aligned: %s) reads "%s"',
+  (headingDeg, targetDeg, wasAligned, expected) => {
+    expect(formatAlignment(getAlignment(headingDeg, targetDeg, wasAligned))).toBe(expected);
+  },
+);

@@ -5,7 +5,15 @@ import { filterAreaSuggestions, rankAreas, suggestSiteName } from './suggestions
 
 /** Builds one site per entry, oldest first. */
 function buildAreas(...siteFields) {
-  return getAreas(siteFields.map((fields, index) => buildSite({ name: `Site ${index}`, createdAt: `2026-01-0${index + 1}T00:00:00.000Z`, ...fields })));
+  return getAreas(
+    siteFields.map((fields, index) =>
+      buildSite({
+        name: `Site ${index}`,
+        createdAt: `2026-01-0${index + 1}T00:00:00.000Z`,
+        ...fields,
+      }),
+    ),
+  );
 }
 
 function getSuggestedLabels(areas, text, position = null) {
@@ -17,11 +25,15 @@ test('the key ignores case, spacing and Unicode form', () => {
 });
 
 test('the label is the oldest spelling', () => {
-  expect(buildAreas({ areaTag: 'North Fork ' }, { areaTag: 'north fork' })).toMatchObject([{ label: 'North Fork' }]);
+  expect(buildAreas({ areaTag: 'North Fork ' }, { areaTag: 'north fork' })).toMatchObject([
+    { label: 'North Fork' },
+  ]);
 });
 
 test.each(['all', 'constructor', '__proto__', 'No area'])('"%s" is an ordinary tag', (areaTag) => {
-  expect(buildAreas({ areaTag }, { areaTag: null }).map(({ sites }) => sites.length)).toEqual([1, 1]);
+  expect(buildAreas({ areaTag }, { areaTag: null }).map(({ sites }) => sites.length)).toEqual([
+    1, 1,
+  ]);
 });
 
 describe('name suggestion', () => {
@@ -30,7 +42,12 @@ describe('name suggestion', () => {
   });
 
   test('counts the sites of the area', () => {
-    expect(suggestSiteName(buildAreas({ areaTag: 'north fork' }, { areaTag: 'North Fork' }), 'North Fork ')).toBe('North Fork 3');
+    expect(
+      suggestSiteName(
+        buildAreas({ areaTag: 'north fork' }, { areaTag: 'North Fork' }),
+        'North Fork ',
+      ),
+    ).toBe('North Fork 3');
   });
 
   test('skips a name in use', () => {
@@ -50,10 +67,16 @@ describe('area suggestions', () => {
   });
 
   test('put an area within 2 km first', () => {
-    expect(getSuggestedLabels(areas, '', { ...POSITION, lat: POSITION.lat + 0.017 })).toEqual(['North Fork', 'Côte Sauvage']);
+    expect(getSuggestedLabels(areas, '', { ...POSITION, lat: POSITION.lat + 0.017 })).toEqual([
+      'North Fork',
+      'Côte Sauvage',
+    ]);
   });
 
   test('put the most recent first beyond 2 km', () => {
-    expect(getSuggestedLabels(areas, '', { ...POSITION, lat: POSITION.lat + 0.019 })).toEqual(['Côte Sauvage', 'North Fork']);
+    expect(getSuggestedLabels(areas, '', { ...POSITION, lat: POSITION.lat + 0.019 })).toEqual([
+      'Côte Sauvage',
+      'North Fork',
+    ]);
   });
 });

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { averageBearings, formatBearing, getSignedAngle, normalizeBearing, roundBearing } from './bearing';
+import {
+  averageBearings,
+  formatBearing,
+  getSignedAngle,
+  normalizeBearing,
+  roundBearing,
+} from './bearing';
 
 test('a reading of −9° is 351°', () => {
   expect(normalizeBearing(-9)).toBe(351);

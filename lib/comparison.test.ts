@@ -19,7 +19,10 @@ test('a site with a danger does not lead, even with the highest score', () => {
 });
 
 test('explains why a higher score does not lead', () => {
-  expect(compareSites([dangerous, wet, buildSite({ name: 'Bog', ground: 'mud', lowPoint: true })]).reason).toContain('Snag scores 80 but has a danger.');
+  expect(
+    compareSites([dangerous, wet, buildSite({ name: 'Bog', ground: 'mud', lowPoint: true })])
+      .reason,
+  ).toContain('Snag scores 80 but has a danger.');
 });
 
 test.each([

@@ -40,12 +40,17 @@ test.each([
   });
 });
 
-test.each([TROMSO, REYKJAVIK, SVALBARD, { lat: -77.85, lon: 166.67 }])('the phase at %j agrees with the sun all year', (position) => {
-  for (let hour = 0; hour < 365 * 24; hour += 5) {
-    const now = new Date(Date.UTC(2025, 0, 1, hour));
-    const { altitude } = SunCalc.getPosition(now, position.lat, position.lon);
-    if (Math.abs(altitude + 6) < 1) continue;
-    const isLight = ['light', 'polarDay', 'twilightAllNight'].includes(getRemainingDaylight(now, position).phase);
-    expect({ now, isLight }).toEqual({ now, isLight: altitude > -6 });
-  }
-});
+test.each([TROMSO, REYKJAVIK, SVALBARD, { lat: -77.85, lon: 166.67 }])(
+  'the phase at %j agrees with the sun all year',
+  (position) => {
+    for (let hour = 0; hour < 365 * 24; hour += 5) {
+      const now = new Date(Date.UTC(2025, 0, 1, hour));
+      const { altitude } = SunCalc.getPosition(now, position.lat, position.lon);
+      if (Math.abs(altitude + 6) < 1) continue;
+      const isLight = ['light', 'polarDay', 'twilightAllNight'].includes(
+        getRemainingDaylight(now, position).phase,
+      );
+      expect({ now, isLight }).toEqual({ now, isLight: altitude > -6 });
+    }
+  },
+);

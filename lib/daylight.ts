@@ -28,7 +28,8 @@ export function getRemainingDaylight(now: Date, { lat, lon }: Position): Dayligh
   // The next event decides: it is light when dusk comes before dawn.
   if (duskDay?.dusk && (!dawn || duskDay.dusk < dawn)) {
     const startMs = (duskDay.dawn ?? duskDay.nadir).getTime();
-    const elapsedFraction = Math.max(0, now.getTime() - startMs) / (duskDay.dusk.getTime() - startMs);
+    const elapsedFraction =
+      Math.max(0, now.getTime() - startMs) / (duskDay.dusk.getTime() - startMs);
     return { phase: 'light', dusk: duskDay.dusk, sunset: duskDay.sunset, elapsedFraction };
   }
 

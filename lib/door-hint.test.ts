@@ -22,9 +22,10 @@ test.each([
   expect(formatDoorHint(getDoorHint(doorBearingDeg, windFromDeg))).toContain(expected);
 });
 
-test.each([[0, 'front', 0], [0, 'back', 180], [270, 'back', 90]])(
-  'rotation %i° with the door at the %s faces %i°',
-  (tentRotationDeg, doorSide, expected) => {
-    expect(getDoorBearing({ tentRotationDeg, doorSide })).toBe(expected);
-  },
-);
+test.each([
+  [0, 'front', 0],
+  [0, 'back', 180],
+  [270, 'back', 90],
+])('rotation %i° with the door at the %s faces %i°', (tentRotationDeg, doorSide, expected) => {
+  expect(getDoorBearing({ tentRotationDeg, doorSide })).toBe(expected);
+});

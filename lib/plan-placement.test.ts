@@ -3,11 +3,27 @@ import fc from 'fast-check';
 import { buildLayout } from '@/test/factories';
 
 import { MAX_TREE_COUNT, setMarker } from './layout';
-import { GROUND_RADIUS, nudgeMarker, TENT_RADIUS, toMarker, toPlanPoint, TREE_RADIUS } from './plan-geometry';
-import { doLabelsOverlap, findFreeMarker, getDistanceToLabel, getLabelCenters } from './plan-placement';
+import {
+  GROUND_RADIUS,
+  nudgeMarker,
+  TENT_RADIUS,
+  toMarker,
+  toPlanPoint,
+  TREE_RADIUS,
+} from './plan-geometry';
+import {
+  doLabelsOverlap,
+  findFreeMarker,
+  getDistanceToLabel,
+  getLabelCenters,
+} from './plan-placement';
 
 const bearing = fc.integer({ min: 0, max: 359 });
-const signalsArbitrary = fc.record({ windFromDeg: bearing, slopeHeadingDeg: bearing, slopeDeg: fc.constantFrom(0, 5) });
+const signalsArbitrary = fc.record({
+  windFromDeg: bearing,
+  slopeHeadingDeg: bearing,
+  slopeDeg: fc.constantFrom(0, 5),
+});
 
 function plantTrees(signals, treeCount) {
   let layout = buildLayout();
@@ -18,7 +34,11 @@ function plantTrees(signals, treeCount) {
 }
 
 function getSmallestGap(points) {
-  return Math.min(...points.flatMap((point, index) => points.slice(index + 1).map(({ x, y }) => Math.hypot(x - point.x, y - point.y))));
+  return Math.min(
+    ...points.flatMap((point, index) =>
+      points.slice(index + 1).map(({ x, y }) => Math.hypot(x - point.x, y - point.y)),
+    ),
+  );
 }
 
 test('labels never overlap each other', () => {

@@ -52,10 +52,17 @@ test.each([
 });
 
 test('a 12° slope with moderate wind in the open scores 50', () => {
-  expect(calculateScore(buildSite({ slopeDeg: 12, windStrength: 'moderate', treeCover: 'open' })).score).toBe(50);
+  expect(
+    calculateScore(buildSite({ slopeDeg: 12, windStrength: 'moderate', treeCover: 'open' })).score,
+  ).toBe(50);
 });
 
-test.each([[49, 'poor'], [50, 'fair'], [74, 'fair'], [75, 'good']])('score %i is %s', (score, band) => {
+test.each([
+  [49, 'poor'],
+  [50, 'fair'],
+  [74, 'fair'],
+  [75, 'good'],
+])('score %i is %s', (score, band) => {
   expect(getScoreBand(score)).toBe(band);
 });
 

@@ -8,7 +8,10 @@ function createGravity(pitchDeg) {
 
 describe('calibration', () => {
   test('4° and −2° mean a 3° slope and a 1° bias', () => {
-    expect(calculateCalibration(createGravity(4), createGravity(-2))).toMatchObject({ slopeDeg: expect.closeTo(3, 1), biasDeg: expect.closeTo(1, 1) });
+    expect(calculateCalibration(createGravity(4), createGravity(-2))).toMatchObject({
+      slopeDeg: expect.closeTo(3, 1),
+      biasDeg: expect.closeTo(1, 1),
+    });
   });
 
   test('the bias comes off a later reading', () => {
@@ -16,7 +19,11 @@ describe('calibration', () => {
     expect(calculateSlope(removeBias(createGravity(8), bias), null).slopeDeg).toBeCloseTo(7, 1);
   });
 
-  test.each([{ x: 0, y: 0, z: 0 }, { x: NaN, y: 0, z: -1 }, { x: 0, y: 0, z: 1 }])('rejects the reading %j', (gravity) => {
+  test.each([
+    { x: 0, y: 0, z: 0 },
+    { x: NaN, y: 0, z: -1 },
+    { x: 0, y: 0, z: 1 },
+  ])('rejects the reading %j', (gravity) => {
     expect(calculateCalibration(gravity, createGravity(0))).toBeNull();
   });
 

@@ -13,20 +13,33 @@ describe('suggestTentRotation', () => {
     [270, 5, 0, 45],
     [null, 6, 200, 195],
     [null, 2, 355, 0],
-  ])('wind from %s° on %i° falling to %i° suggests door %i°', (windFromDeg, slopeDeg, slopeHeadingDeg, expected) => {
-    expect(suggestTentRotation({ windFromDeg, slopeDeg, slopeHeadingDeg }, 'front')?.doorBearingDeg).toBe(expected);
-  });
+  ])(
+    'wind from %s° on %i° falling to %i° suggests door %i°',
+    (windFromDeg, slopeDeg, slopeHeadingDeg, expected) => {
+      expect(
+        suggestTentRotation({ windFromDeg, slopeDeg, slopeHeadingDeg }, 'front')?.doorBearingDeg,
+      ).toBe(expected);
+    },
+  );
 
   test('suggests nothing when calm and under 2°', () => {
-    expect(suggestTentRotation({ windFromDeg: null, slopeDeg: 1, slopeHeadingDeg: 90 }, 'front')).toBeNull();
+    expect(
+      suggestTentRotation({ windFromDeg: null, slopeDeg: 1, slopeHeadingDeg: 90 }, 'front'),
+    ).toBeNull();
   });
 
   test('with wind, the rotation always gives a good door on either side', () => {
     const bearing = fc.integer({ min: 0, max: 359 });
-    const signals = fc.record({ windFromDeg: bearing, slopeHeadingDeg: bearing, slopeDeg: fc.integer({ min: 0, max: 45 }) });
+    const signals = fc.record({
+      windFromDeg: bearing,
+      slopeHeadingDeg: bearing,
+      slopeDeg: fc.integer({ min: 0, max: 45 }),
+    });
     const property = fc.property(signals, fc.constantFrom('front', 'back'), (site, doorSide) => {
       const { tentRotationDeg } = suggestTentRotation(site, doorSide);
-      expect(getDoorHint(getDoorBearing({ tentRotationDeg, doorSide }), site.windFromDeg).status).toBe('good');
+      expect(
+        getDoorHint(getDoorBearing({ tentRotationDeg, doorSide }), site.windFromDeg).status,
+      ).toBe('good');
     });
     fc.assert(property, { seed: 1, numRuns: 2000 });
   });
@@ -45,7 +58,12 @@ describe('on ground that falls to the south', () => {
     expect(getSleepingAdvice(slope, doorBearingDeg)).toBe(expected);
   });
 
-  test.each([[44, 0], [316, 0], [45, null], [180, null]])('door %i° has night air from %s', (doorBearingDeg, expected) => {
+  test.each([
+    [44, 0],
+    [316, 0],
+    [45, null],
+    [180, null],
+  ])('door %i° has night air from %s', (doorBearingDeg, expected) => {
     expect(getNightAirBearing(slope, doorBearingDeg)).toBe(expected);
   });
 });

@@ -6,13 +6,33 @@ const WEST = { windFromDeg: 270 };
 
 test.each([
   [{ deadTreeHazard: true }, 'danger', /^Dead trees overhead/, ['windCorridors']],
-  [{ lowPoint: true, waterDistance: 'under60m', waterType: 'stream' }, 'danger', /flood risk/, ['water']],
+  [
+    { lowPoint: true, waterDistance: 'under60m', waterType: 'stream' },
+    'danger',
+    /flood risk/,
+    ['water'],
+  ],
   [{ slopeDeg: 13 }, 'danger', /^Too steep/, ['slope']],
   [{ slopeDeg: 29, ground: 'snow' }, 'danger', /^Too steep/, ['slope']],
   [{ slopeDeg: 30, ground: 'snow' }, 'danger', /avalanche terrain/, ['slope']],
-  [{ ...WEST, windStrength: 'strong' }, 'danger', /^Strong wind with little shelter/, ['windCorridors']],
-  [{ ...WEST, windStrength: 'strong', shelterFeel: 4 }, 'caution', /guy out the west side/, ['stakesAndGuylines']],
-  [{ ...WEST, windStrength: 'moderate' }, 'caution', /guy out the west side/, ['stakesAndGuylines']],
+  [
+    { ...WEST, windStrength: 'strong' },
+    'danger',
+    /^Strong wind with little shelter/,
+    ['windCorridors'],
+  ],
+  [
+    { ...WEST, windStrength: 'strong', shelterFeel: 4 },
+    'caution',
+    /guy out the west side/,
+    ['stakesAndGuylines'],
+  ],
+  [
+    { ...WEST, windStrength: 'moderate' },
+    'caution',
+    /guy out the west side/,
+    ['stakesAndGuylines'],
+  ],
   [{ lowPoint: true }, 'caution', /^Low point: frost and pooling risk$/, ['frostHollows']],
   [{ waterDistance: 'under60m' }, 'caution', /^Close to water/, ['water', 'leaveNoTrace']],
   [{ slopeDeg: 4 }, 'caution', /head uphill/, ['slope']],
@@ -24,7 +44,11 @@ test.each([
   [{ ground: 'mud' }, 'caution', /^Mud/, ['water']],
   [{ waterDistance: 'none' }, 'caution', /^No water seen/, ['water']],
 ])('%j warns first with a %s matching %s', (signals, severity, text, topicIds) => {
-  expect(getWarnings(buildSite(signals))[0]).toMatchObject({ severity, text: expect.stringMatching(text), topicIds });
+  expect(getWarnings(buildSite(signals))[0]).toMatchObject({
+    severity,
+    text: expect.stringMatching(text),
+    topicIds,
+  });
 });
 
 test.each([
@@ -37,6 +61,8 @@ test.each([
 });
 
 test('a low point beside a lake is no flood danger', () => {
-  const warnings = getWarnings(buildSite({ lowPoint: true, waterDistance: 'under60m', waterType: 'lake' }));
+  const warnings = getWarnings(
+    buildSite({ lowPoint: true, waterDistance: 'under60m', waterType: 'lake' }),
+  );
   expect(warnings.map(({ severity }) => severity)).toEqual(['caution', 'caution']);
 });

@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 
 import { getLaunchOptions, PHONE_CONTEXT } from '../e2e/support/chromium.mjs';
 import { startPreviewServer } from '../e2e/support/preview-server.mjs';
-import { openScreenState, SCREEN_STATES, THEMES } from '../e2e/support/screen-states.mjs';
+import { openScreenState, SCREEN_STATES } from '../e2e/support/screen-states.mjs';
 
 const DEVICES = {
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
@@ -23,7 +23,7 @@ const { values: options } = parseArgs({
   options: {
     states: { type: 'string', default: '' },
     devices: { type: 'string', default: Object.keys(DEVICES).join() },
-    themes: { type: 'string', default: THEMES.join() },
+    themes: { type: 'string', default: 'light,dark,red' },
   },
 });
 

@@ -3,7 +3,20 @@ import { screen, within } from '@testing-library/react-native';
 import { palettes } from '@/constants/theme';
 
 import { buildAppState, buildSite } from './factories';
-import { choose, getButton, getListedSiteNames, getScoreText, openSite, openTab, renderApp, restartApp, setSlope, tap, tickItems, type } from './render-app';
+import {
+  choose,
+  getButton,
+  getListedSiteNames,
+  getScoreText,
+  openSite,
+  openTab,
+  renderApp,
+  restartApp,
+  setSlope,
+  tap,
+  tickItems,
+  type,
+} from './render-app';
 
 const activeState = [buildAppState({ activeSiteId: 'Larch bench' })];
 
@@ -43,7 +56,9 @@ test('4. Missing name', async () => {
 });
 
 test('5. Door into the wind', async () => {
-  await renderApp({ notebook: { sites: [buildSite({ windFromDeg: 270, windStrength: 'moderate' })] } });
+  await renderApp({
+    notebook: { sites: [buildSite({ windFromDeg: 270, windStrength: 'moderate' })] },
+  });
   await openSite();
   await tap('Layout', ...Array(6).fill('Turn 15° left'));
   expect(screen.getByText('Door faces into the wind')).toBeOnTheScreen();
@@ -53,7 +68,12 @@ test('5. Door into the wind', async () => {
 });
 
 test('6. Single active site', async () => {
-  await renderApp({ notebook: { sites: [buildSite({ name: 'A' }), buildSite({ name: 'B' })], appState: [buildAppState({ activeSiteId: 'A' })] } });
+  await renderApp({
+    notebook: {
+      sites: [buildSite({ name: 'A' }), buildSite({ name: 'B' })],
+      appState: [buildAppState({ activeSiteId: 'A' })],
+    },
+  });
   await openSite('B');
   await tap('Set active', 'Back');
   expect(screen.getAllByText('Active')).toHaveLength(1);
@@ -93,7 +113,8 @@ test('9. Area comparison', async () => {
 
 test('10. Camera denied', async () => {
   const device = await renderApp();
-  device.services.photoPicker.takePhoto = () => Promise.reject(new Error('Camera permission status is denied'));
+  device.services.photoPicker.takePhoto = () =>
+    Promise.reject(new Error('Camera permission status is denied'));
   await tap('New site', 'Take photo with camera');
   expect(getButton('Use the library')).toBeOnTheScreen();
 
@@ -111,7 +132,9 @@ test('11. Guide offline', async () => {
 });
 
 test('12. Delete the active site', async () => {
-  const device = await renderApp({ notebook: { sites: [buildSite({ photoUri: 'photos/a.jpg' })], appState: activeState } });
+  const device = await renderApp({
+    notebook: { sites: [buildSite({ photoUri: 'photos/a.jpg' })], appState: activeState },
+  });
   await openSite();
   await tap('Delete site', 'Delete');
   expect(screen.getByText('No sites yet')).toBeOnTheScreen();

@@ -1,7 +1,10 @@
 import { execSync } from 'node:child_process';
 
 const { ios, android } = JSON.parse(
-  execSync('npx expo config --type introspect --json', { env: { ...process.env, EXPO_OFFLINE: '1' }, encoding: 'utf8' }),
+  execSync('npx expo config --type introspect --json', {
+    env: { ...process.env, EXPO_OFFLINE: '1' },
+    encoding: 'utf8',
+  }),
 )._internal.modResults;
 const { manifest } = android.manifest;
 
@@ -12,15 +15,28 @@ function getAndroidPermissions(isBlocked) {
     .sort();
 }
 
-const usageTexts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+const usageTexts = Object.entries(ios.infoPlist).filter(([key]) =>
+  key.endsWith('UsageDescription'),
+);
 
 test('Android asks only for what the app uses', () => {
   // Storage is for the camera on Android 9 and older. Development builds load code over INTERNET.
-  expect(getAndroidPermissions(false)).toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'INTERNET', 'READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+  expect(getAndroidPermissions(false)).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'INTERNET',
+    'READ_EXTERNAL_STORAGE',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
 });
 
 test('Android blocks the permissions that libraries add but the app does not use', () => {
-  expect(getAndroidPermissions(true)).toEqual(['ACTIVITY_RECOGNITION', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']);
+  expect(getAndroidPermissions(true)).toEqual([
+    'ACTIVITY_RECOGNITION',
+    'RECORD_AUDIO',
+    'SYSTEM_ALERT_WINDOW',
+  ]);
 });
 
 test('Android cloud backup is off', () => {
@@ -32,7 +48,12 @@ test('iOS keeps the records out of backups', () => {
 });
 
 test('iOS declares only camera, location in use, motion and photos', () => {
-  expect(usageTexts.map(([key]) => key).sort()).toEqual(['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(usageTexts.map(([key]) => key).sort()).toEqual([
+    'NSCameraUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
 });
 
 test.each(usageTexts)('%s is written for Leeside', (_, text) => {

@@ -129,7 +129,7 @@ export function SiteFormScreen({ navigation, route }: StackScreenProps<'SiteForm
       </FormScrollView>
       <ScoreBar
         form={form}
-        isDisabled={isPending || isSuccess || photoCapture.status === 'saving'}
+        isDisabled={isPending || isSuccess || photoCapture.isBusy}
         saveError={error}
         onSave={submitForm}
       />

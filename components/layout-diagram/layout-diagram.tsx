@@ -54,7 +54,8 @@ export function LayoutDiagram({
 }: Props) {
   const styles = useThemedStyles();
   const scale = size / PLAN_SIZE;
-  const tentSize = TENT_RADIUS * 2 * scale;
+  // Native hit tests use the view's rectangle, whose corners must stay near the tent.
+  const tentSize = TENT_RADIUS * 1.6 * scale;
   const handleSize = HANDLE_DIAMETER * scale;
   const handleOrbit = {
     orbitRadius: HANDLE_ORBIT_RADIUS * scale,
@@ -142,7 +143,7 @@ function describePlan(signals: PlanSignals): string {
 const useThemedStyles = createStyleHook((palette) =>
   StyleSheet.create({
     diagram: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-    tentTarget: { position: 'absolute', borderRadius: radii.full },
+    tentTarget: { position: 'absolute' },
     overlay: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
     handle: {
       alignItems: 'center',

@@ -29,19 +29,21 @@ export function SitePhoto({ photoUri, variant, style }: Props) {
   }
   return (
     <View style={[styles.frame, style]}>
-      <Image
-        source={{
-          uri: photoFiles.getAbsoluteUri(isThumbnail ? getThumbnailUri(photoUri) : photoUri),
-        }}
-        recyclingKey={photoUri}
-        // A disk cache would keep a copy of a deleted photo.
-        cachePolicy="memory"
-        contentFit={variant === 'whole' ? 'contain' : 'cover'}
-        accessibilityLabel={isThumbnail ? '' : 'Photo of the site'}
-        onError={() => setMissingUri(photoUri)}
-        style={StyleSheet.absoluteFill}
-      />
-      {isRedTheme && <View style={[StyleSheet.absoluteFill, styles.redFilter]} />}
+      <View style={styles.blendGroup}>
+        <Image
+          source={{
+            uri: photoFiles.getAbsoluteUri(isThumbnail ? getThumbnailUri(photoUri) : photoUri),
+          }}
+          recyclingKey={photoUri}
+          // A disk cache would keep a copy of a deleted photo.
+          cachePolicy="memory"
+          contentFit={variant === 'whole' ? 'contain' : 'cover'}
+          accessibilityLabel={isThumbnail ? '' : 'Photo of the site'}
+          onError={() => setMissingUri(photoUri)}
+          style={StyleSheet.absoluteFill}
+        />
+        {isRedTheme && <View style={[StyleSheet.absoluteFill, styles.redFilter]} />}
+      </View>
     </View>
   );
 }
@@ -50,7 +52,9 @@ export function SitePhoto({ photoUri, variant, style }: Props) {
 const supportsBlendMode = Platform.OS !== 'android' || Platform.Version >= 29;
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', isolation: 'isolate', backgroundColor: '#000000' },
+  frame: { overflow: 'hidden' },
+  // Blended before the corners are clipped, or the clip would leave an untinted fringe.
+  blendGroup: { flex: 1, isolation: 'isolate', backgroundColor: '#000000' },
   redFilter: supportsBlendMode
     ? { backgroundColor: '#C00000', mixBlendMode: 'multiply' }
     : { backgroundColor: '#400000D9' },

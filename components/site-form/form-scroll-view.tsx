@@ -13,8 +13,8 @@ import type { SiteFormValues } from '@/lib/site-form';
 const VALIDATED_FIELDS = ['name', 'areaTag', 'slopeHeadingText', 'windFromText', 'notes'] as const;
 type ValidatedField = (typeof VALIDATED_FIELDS)[number];
 
-/** Leaves the error message and one row of suggestions visible above the keyboard. */
-const KEYBOARD_CLEARANCE = 96;
+/** Room above the keyboard for the score bar and one row of suggestions or an error message. */
+const KEYBOARD_CLEARANCE = 160;
 
 export function useFormScroll() {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);

@@ -18,8 +18,7 @@ export function PhotoField({ form, capture }: SectionProps & { capture: PhotoCap
   const styles = useThemedStyles();
   const { system } = useServices();
   const { field } = useController({ control: form.control, name: 'photoUri' });
-  const { status, takePhoto, choosePhoto } = capture;
-  const isBusy = status === 'picking' || status === 'saving';
+  const { status, isBusy, takePhoto, choosePhoto } = capture;
 
   return (
     <Column gap="xs">
@@ -43,7 +42,7 @@ export function PhotoField({ form, capture }: SectionProps & { capture: PhotoCap
             />
             <Chip
               icon="camera-outline"
-              label={status === 'saving' ? 'Saving…' : 'Retake'}
+              label={isBusy ? 'Wait…' : 'Retake'}
               disabled={isBusy}
               onPress={takePhoto}
             />
@@ -53,7 +52,7 @@ export function PhotoField({ form, capture }: SectionProps & { capture: PhotoCap
         <Column gap="sm" style={styles.invitation}>
           <Column>
             <AppText variant="subheading" centered>
-              {status === 'saving' ? 'Saving the photo…' : 'Photograph the clearing'}
+              {isBusy ? 'Getting the photo…' : 'Photograph the clearing'}
             </AppText>
             <AppText variant="small" color="onSurfaceVariant" centered>
               Optional, but it helps you find it again.

@@ -1,5 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DangerLabel } from '@/components/score/danger-label';
 import { ScoreRing } from '@/components/score/score-ring';
@@ -8,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { ScreenFooter } from '@/components/ui/screen';
 import { Column, Row } from '@/components/ui/stack';
+import { spacing } from '@/constants/theme';
 import { describeWriteError } from '@/lib/data/write-error-text';
 import { calculateScore, getScoreBand, sortLargestPenaltyFirst } from '@/lib/score';
 import { FACTOR_LABELS, formatPoints, SCORE_BAND_LABELS } from '@/lib/signal-text';
@@ -26,48 +29,51 @@ function summarizeScore(values: SiteFormValues) {
   return { score, termsText: termsText || 'Nothing against it', danger: getPrimaryDanger(values) };
 }
 
-/** The pinned footer of a form: the live score, and Save. */
+/** The pinned footer of a form: the live score, and Save. It rides above the keyboard. */
 export function ScoreBar({ form, isDisabled, saveError, onSave }: Props) {
+  const insets = useSafeAreaInsets();
   const { score, termsText, danger } = useWatch({ control: form.control, compute: summarizeScore });
 
   return (
-    <ScreenFooter>
-      {saveError && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          title="Not saved"
-          detail={`Your entries are still here. ${describeWriteError(saveError)}`}
-        />
-      )}
-      <Row gap="sm">
-        <ScoreRing score={score} />
-        <Column fill>
-          {danger ? (
-            <DangerLabel danger={danger} />
-          ) : (
-            <AppText variant="subheading" maxFontSizeMultiplier={1.2}>
-              {SCORE_BAND_LABELS[getScoreBand(score)]}
+    <KeyboardStickyView offset={{ opened: Math.max(0, insets.bottom - spacing.sm) }}>
+      <ScreenFooter>
+        {saveError && (
+          <Notice
+            tone="error"
+            icon="alert-circle-outline"
+            title="Not saved"
+            detail={`Your entries are still here. ${describeWriteError(saveError)}`}
+          />
+        )}
+        <Row gap="sm">
+          <ScoreRing score={score} />
+          <Column fill>
+            {danger ? (
+              <DangerLabel danger={danger} />
+            ) : (
+              <AppText variant="subheading" maxFontSizeMultiplier={1.2}>
+                {SCORE_BAND_LABELS[getScoreBand(score)]}
+              </AppText>
+            )}
+            <AppText
+              variant="small"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {termsText}
             </AppText>
-          )}
-          <AppText
-            variant="small"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-          >
-            {termsText}
-          </AppText>
-        </Column>
-        <Button
-          variant="primary"
-          label="Save"
-          disabled={isDisabled}
-          onPress={onSave}
-          style={styles.saveButton}
-        />
-      </Row>
-    </ScreenFooter>
+          </Column>
+          <Button
+            variant="primary"
+            label="Save"
+            disabled={isDisabled}
+            onPress={onSave}
+            style={styles.saveButton}
+          />
+        </Row>
+      </ScreenFooter>
+    </KeyboardStickyView>
   );
 }
 

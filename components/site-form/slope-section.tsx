@@ -75,11 +75,13 @@ export function SlopeSection({ form, measurement, onMeasure }: Props) {
           onPress={() => setSlope(slope.value - 1)}
         />
         <Slider
-          aria-label="Slope"
+          // The native slider ignores aria-* props.
+          accessibilityLabel="Slope"
+          accessibilityValue={{ text: `${slope.value} degrees` }}
           aria-valuemin={0}
           aria-valuemax={MAX_SLOPE_DEG}
           aria-valuenow={slope.value}
-          aria-valuetext={`${slope.value} degrees`}
+
           value={slope.value}
           onValueChange={setSlope}
           minimumValue={0}

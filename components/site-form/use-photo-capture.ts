@@ -51,6 +51,8 @@ export function usePhotoCapture({ isRestored, saveDraft, onPhoto }: Options) {
 
   return {
     status,
+    // iOS closes the picker before its photo has loaded, so the form is visible while picking.
+    isBusy: status === 'picking' || status === 'saving',
     takePhoto: () => void openPicker(photoPicker.takePhoto, 'cameraUnavailable'),
     choosePhoto: () => void openPicker(photoPicker.choosePhoto, 'libraryUnavailable'),
   };

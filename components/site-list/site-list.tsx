@@ -106,7 +106,7 @@ export function SiteList({
         }
         ListEmptyComponent={
           <Column gap="xxs" style={styles.noMatches}>
-            <AppText variant="subheading" centered>
+            <AppText role="heading" variant="subheading" centered>
               No matching sites
             </AppText>
             <AppText color="onSurfaceVariant" centered>

@@ -52,7 +52,8 @@ export function OrbitHandle({
     <GestureDetector gesture={gesture}>
       <Animated.View
         accessible
-        role="slider"
+        // On iOS, role="slider" gives no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={359}

@@ -77,6 +77,7 @@ export function createSensorSimulator(
       }
       const timer = setInterval(() => {
         if (state[sensor] === 'working') onReading(getReading());
+        if (state[sensor] === 'missing') onFailure('unavailable');
       }, SAMPLE_INTERVAL_MS);
       timers.add(timer);
       return () => {

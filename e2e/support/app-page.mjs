@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 /** An evening 48 minutes before dark at the sample sites. */
-const EVENING = new Date('2026-09-18T18:38:00-07:00');
+const EVENING = new Date('2026-09-18T18:39:00-07:00');
 
 /** Opens a development scenario in `theme`, with the clock running from a fixed evening. */
 export async function openScenario(page, scenario, theme = 'light') {
@@ -127,7 +127,8 @@ export async function pickJpeg(page, buttonName = 'Choose from library') {
 /** Returns the pixel size of each stored photo file, largest first. */
 export function getStoredPhotoSizes(page) {
   return page.evaluate(async () => {
-    const awaitRequest = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const awaitRequest = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await awaitRequest(indexedDB.open('keyval-store'));
     const blobs = await awaitRequest(database.transaction('keyval').objectStore('keyval').getAll());
     blobs.sort((first, second) => second.size - first.size);

@@ -38,7 +38,9 @@ describe.each([
   ['a newer version', '{"version":2,"records":{}}', 'newerVersion'],
 ])('%s', (_, text, reason) => {
   test(`fails to read as ${reason}`, async () => {
-    await expect(readRecords(createStoreWithValue(text).store, sites)).rejects.toMatchObject({ reason });
+    await expect(readRecords(createStoreWithValue(text).store, sites)).rejects.toMatchObject({
+      reason,
+    });
   });
 
   test('is never written over', async () => {
@@ -80,19 +82,30 @@ describe('size limit', () => {
   });
 
   test('one more byte is refused', async () => {
-    await expect(replaceSites([], [buildSiteOfSize(MAX_VALUE_BYTES + 1)])).rejects.toMatchObject({ reason: 'tooLarge' });
+    await expect(replaceSites([], [buildSiteOfSize(MAX_VALUE_BYTES + 1)])).rejects.toMatchObject({
+      reason: 'tooLarge',
+    });
   });
 
   test('the limit counts UTF-8 bytes', async () => {
-    await expect(replaceSites([], [buildSite({ notes: '森'.repeat(600_000) })])).rejects.toMatchObject({ reason: 'tooLarge' });
+    await expect(
+      replaceSites([], [buildSite({ notes: '森'.repeat(600_000) })]),
+    ).rejects.toMatchObject({ reason: 'tooLarge' });
   });
 
   test('an oversized value may shrink', async () => {
-    expect(await replaceSites([buildSiteOfSize(1_900_000)], [buildSiteOfSize(1_850_000)])).toBe(1_850_000);
+    expect(await replaceSites([buildSiteOfSize(1_900_000)], [buildSiteOfSize(1_850_000)])).toBe(
+      1_850_000,
+    );
   });
 
   test('1,000 sites with full-length English text fit', async () => {
-    const fullSite = { ...loadFixture('sites').data[0], name: 'n'.repeat(60), areaTag: 'a'.repeat(40), notes: 'x'.repeat(1000) };
+    const fullSite = {
+      ...loadFixture('sites').data[0],
+      name: 'n'.repeat(60),
+      areaTag: 'a'.repeat(40),
+      notes: 'x'.repeat(1000),
+    };
     expect(await replaceSites([], Array(1000).fill(fullSite))).toBeGreaterThan(1_500_000);
   });
 });

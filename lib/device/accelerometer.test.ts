@@ -7,7 +7,11 @@ import { accelerometer } from './accelerometer';
 
 // The package's barrel throws under the Android preset.
 jest.mock('expo-sensors', () => ({
-  Accelerometer: { isAvailableAsync: jest.fn(), setUpdateInterval: jest.fn(), addListener: jest.fn() },
+  Accelerometer: {
+    isAvailableAsync: jest.fn(),
+    setUpdateInterval: jest.fn(),
+    addListener: jest.fn(),
+  },
 }));
 
 const remove = jest.fn();
@@ -25,17 +29,20 @@ test.each([
   ['right edge low', 30, [0.2588, 0, -0.9659], [-0.2588, 0, 0.9659], 15, 120],
   ['left edge low', 30, [-0.0872, 0, -0.9962], [0.0872, 0, 0.9962], 5, 300],
   ['top-right corner low', 350, [0.2342, 0.2492, -0.9397], [-0.2342, -0.2492, 0.9397], 20, 35],
-])('the native vector for %s gives its slope and downhill bearing', async (_, headingDeg, ios, android, slopeDeg, downhillDeg) => {
-  const onReading = jest.fn();
-  await accelerometer.watchGravity(onReading, jest.fn());
-  const [x, y, z] = Platform.select({ ios, android });
-  Accelerometer.addListener.mock.calls[0][0]({ x, y, z });
+])(
+  'the native vector for %s gives its slope and downhill bearing',
+  async (_, headingDeg, ios, android, slopeDeg, downhillDeg) => {
+    const onReading = jest.fn();
+    await accelerometer.watchGravity(onReading, jest.fn());
+    const [x, y, z] = Platform.select({ ios, android });
+    Accelerometer.addListener.mock.calls[0][0]({ x, y, z });
 
-  expect(calculateSlope(onReading.mock.calls[0][0], headingDeg)).toEqual({
-    slopeDeg: expect.closeTo(slopeDeg, 1),
-    slopeHeadingDeg: downhillDeg === null ? null : expect.closeTo(downhillDeg, 1),
-  });
-});
+    expect(calculateSlope(onReading.mock.calls[0][0], headingDeg)).toEqual({
+      slopeDeg: expect.closeTo(slopeDeg, 1),
+      slopeHeadingDeg: downhillDeg === null ? null : expect.closeTo(downhillDeg, 1),
+    });
+  },
+);
 
 test('a missing sensor is reported', async () => {
   Accelerometer.isAvailableAsync.mockResolvedValue(false);

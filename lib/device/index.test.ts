@@ -18,7 +18,12 @@ jest.mock('expo-haptics', () => ({
 
 const services = createDeviceServices();
 
-test.each([['us', 'imperial'], ['uk', 'metric'], ['metric', 'metric'], [null, 'metric']])('measurement system %s gives %s units', (measurementSystem, expected) => {
+test.each([
+  ['us', 'imperial'],
+  ['uk', 'metric'],
+  ['metric', 'metric'],
+  [null, 'metric'],
+])('measurement system %s gives %s units', (measurementSystem, expected) => {
   getLocales.mockReturnValue([{ measurementSystem }]);
   expect(services.locale.getUnits()).toBe(expected);
 });
@@ -34,9 +39,13 @@ test.each([
 
 test('a tick uses the lightest feedback of the platform', () => {
   services.haptics.playTick();
-  expect(Platform.select({ ios: Haptics.selectionAsync, android: Haptics.performAndroidHapticsAsync })).toHaveBeenCalledTimes(1);
+  expect(
+    Platform.select({ ios: Haptics.selectionAsync, android: Haptics.performAndroidHapticsAsync }),
+  ).toHaveBeenCalledTimes(1);
 });
 
 test('the shipped wind source reports "Forecast unavailable"', async () => {
-  await expect(services.windHintSource.fetchHours(0, 0, new AbortController().signal)).rejects.toThrow('Forecast unavailable');
+  await expect(
+    services.windHintSource.fetchHours(0, 0, new AbortController().signal),
+  ).rejects.toThrow('Forecast unavailable');
 });

@@ -31,13 +31,21 @@ jest.mock('expo-file-system', () => {
 beforeEach(() => {
   Paths.document.uri = 'file:///documents/';
   mockFiles.clear();
-  ['picked.heic', 'large.jpg', 'small.jpg'].forEach((name) => mockFiles.add(`file:///cache/${name}`));
-  encodePhoto.mockResolvedValue({ photoFileUri: 'file:///cache/large.jpg', thumbnailFileUri: 'file:///cache/small.jpg' });
+  ['picked.heic', 'large.jpg', 'small.jpg'].forEach((name) =>
+    mockFiles.add(`file:///cache/${name}`),
+  );
+  encodePhoto.mockResolvedValue({
+    photoFileUri: 'file:///cache/large.jpg',
+    thumbnailFileUri: 'file:///cache/small.jpg',
+  });
 });
 
 test('saving leaves only the photo and its thumbnail', async () => {
   await photoFiles.savePhoto('file:///cache/picked.heic', 'photos/a.jpg');
-  expect([...mockFiles]).toEqual(['file:///documents/photos/a.jpg', 'file:///documents/photos/a-thumbnail.jpg']);
+  expect([...mockFiles]).toEqual([
+    'file:///documents/photos/a.jpg',
+    'file:///documents/photos/a-thumbnail.jpg',
+  ]);
 });
 
 test('a source outside the cache is not deleted', async () => {

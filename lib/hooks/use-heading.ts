@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { averageBearings } from '@/lib/bearing';
 import { useServices } from '@/lib/services/context';
@@ -9,6 +9,7 @@ import { useSensor, type SensorProblem } from './use-sensor';
 
 const FIRST_READING_TIMEOUT_MS = 5000;
 const SMOOTHING_WINDOW_MS = 400;
+const RESTART_DELAY_MS = 1000;
 
 /** Both fields are null while the first reading is pending. */
 export type HeadingState = { reading: HeadingReading | null; problem: SensorProblem | null };
@@ -21,9 +22,17 @@ export function useHeading(isEnabled = true): HeadingState {
   const samples = useRef<{ headingDeg: number; timeMs: number }[]>([]);
   const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
+  const [isRestarting, setIsRestarting] = useState(false);
+
+  useEffect(() => {
+    if (!isRestarting) return;
+    const timer = setTimeout(() => setIsRestarting(false), RESTART_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isRestarting]);
+
   useSensor({
     watch: location.watchHeading,
-    isEnabled: isEnabled && isFocused,
+    isEnabled: isEnabled && isFocused && !isRestarting,
     timeoutMs: FIRST_READING_TIMEOUT_MS,
     isValid: (reading) => Number.isFinite(reading.headingDeg),
     onReading: (reading) => {
@@ -42,7 +51,12 @@ export function useHeading(isEnabled = true): HeadingState {
         SMOOTHING_WINDOW_MS,
       );
     },
-    onProblem: (problem) => setState({ reading: null, problem }),
+    onProblem: (problem) => {
+      // iOS ends the watch on a transient error such as magnetic interference.
+      const hasWorked = samples.current.length > 0;
+      if (problem === 'unavailable' && hasWorked) setIsRestarting(true);
+      else setState({ reading: null, problem });
+    },
     onStop: () => {
       clearTimeout(settleTimer.current);
       setState({ reading: null, problem: null });

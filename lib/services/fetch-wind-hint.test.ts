@@ -6,7 +6,10 @@ import { fetchWindHint } from './fetch-wind-hint';
 const HOURS = [{ time: '2025-07-01T22:00:00Z', windFromDeg: 250, speedMs: 4.2 }];
 
 function createServices(fetchHours, isOnline = true) {
-  return { windHintSource: { fetchHours: jest.fn(fetchHours) }, network: { isOnline: async () => isOnline } };
+  return {
+    windHintSource: { fetchHours: jest.fn(fetchHours) },
+    network: { isOnline: async () => isOnline },
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -14,7 +17,11 @@ beforeEach(() => jest.useFakeTimers());
 test('passes the position and a signal, and returns the hours', async () => {
   const services = createServices(async () => HOURS);
   expect(await fetchWindHint(services, true, POSITION)).toEqual({ status: 'fresh', hours: HOURS });
-  expect(services.windHintSource.fetchHours).toHaveBeenCalledWith(POSITION.lat, POSITION.lon, expect.objectContaining({ aborted: false }));
+  expect(services.windHintSource.fetchHours).toHaveBeenCalledWith(
+    POSITION.lat,
+    POSITION.lon,
+    expect.objectContaining({ aborted: false }),
+  );
 });
 
 test.each([
@@ -32,7 +39,9 @@ test.each([
   ['returns no hours', async () => []],
   ['returns malformed hours', async () => [{ ...HOURS[0], windFromDeg: NaN }]],
 ])('a source that %s is unavailable', async (_, fetchHours) => {
-  expect(await fetchWindHint(createServices(fetchHours), true, POSITION)).toEqual({ status: 'unavailable' });
+  expect(await fetchWindHint(createServices(fetchHours), true, POSITION)).toEqual({
+    status: 'unavailable',
+  });
 });
 
 test('a source that ignores its signal times out after 8 s', async () => {
@@ -52,7 +61,11 @@ test('the timeout aborts the signal', async () => {
 });
 
 test('a late result is dropped', async () => {
-  const result = fetchWindHint(createServices(() => new Promise((resolve) => setTimeout(resolve, 9000, HOURS))), true, POSITION);
+  const result = fetchWindHint(
+    createServices(() => new Promise((resolve) => setTimeout(resolve, 9000, HOURS))),
+    true,
+    POSITION,
+  );
   await jest.advanceTimersByTimeAsync(9000);
   expect(await result).toEqual({ status: 'unavailable' });
 });

@@ -20,7 +20,8 @@ async function openChecklist({ checkedItemIds = [], ageHours = 0, siteId = 'Larc
 test('rapid ticks all persist on slow storage', async () => {
   const device = await openChecklist();
   const { setItem } = device.services.storage;
-  device.services.storage.setItem = (...args) => new Promise((resolve) => setTimeout(resolve, 40)).then(() => setItem(...args));
+  device.services.storage.setItem = (...args) =>
+    new Promise((resolve) => setTimeout(resolve, 40)).then(() => setItem(...args));
   screen.getAllByRole('checkbox').forEach((checkbox) => fireEvent.press(checkbox));
   await advanceTime(1000);
   expect(device.getRecords('checklists')[0].checkedItemIds).toHaveLength(15);
@@ -46,7 +47,10 @@ test('a tick that fails to save is not shown as ticked', async () => {
   expect(screen.getAllByRole('checkbox')[0]).not.toBeChecked();
 });
 
-test.each([['Cancel', '1 of 15'], ['Clear ticks', '0 of 15']])('Reset, then %s, leaves %s', async (choice, expected) => {
+test.each([
+  ['Cancel', '1 of 15'],
+  ['Clear ticks', '0 of 15'],
+])('Reset, then %s, leaves %s', async (choice, expected) => {
   await openChecklist({ checkedItemIds: ['vents'] });
   await tap('Reset', choice);
   expect(screen.getByText(expected)).toBeOnTheScreen();

@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSite } from '../factories';
-import { advanceTime, getButton, openSite, renderApp, restartApp, setAppState, tap, type } from '../render-app';
+import {
+  advanceTime,
+  getButton,
+  openSite,
+  renderApp,
+  restartApp,
+  setAppState,
+  tap,
+  type,
+} from '../render-app';
 
 describe('leaving the form', () => {
   test('asks first when there are changes', async () => {
@@ -26,7 +35,9 @@ describe('leaving the form', () => {
   });
 
   test('a discarded edit keeps the original photo only', async () => {
-    const device = await renderApp({ notebook: { sites: [buildSite({ photoUri: 'photos/old.jpg' })] } });
+    const device = await renderApp({
+      notebook: { sites: [buildSite({ photoUri: 'photos/old.jpg' })] },
+    });
     await openSite();
     await tap('Edit', 'Retake', 'Cancel', 'Discard');
     expect([...device.photos]).toEqual(['photos/old.jpg']);
@@ -41,7 +52,9 @@ describe('after the app is killed', () => {
     await advanceTime(500);
     await restartApp(device);
     await tap('Save');
-    expect(device.getRecords('sites')).toMatchObject([{ name: 'Half written', photoUri: [...device.photos][0] }]);
+    expect(device.getRecords('sites')).toMatchObject([
+      { name: 'Half written', photoUri: [...device.photos][0] },
+    ]);
   });
 
   test('the last keystroke before the background is kept', async () => {
@@ -96,15 +109,20 @@ describe('photo', () => {
     expect(device.getRecords('sites')).toMatchObject([{ name: 'Spot 1', photoUri: null }]);
   });
 
-  test('Save waits for a photo that is being copied', async () => {
+  test.each([
+    ['photoPicker', 'choosePhoto'],
+    ['photoFiles', 'savePhoto'],
+  ])('Save waits for %s.%s', async (serviceName, methodName) => {
     const device = await renderApp();
-    device.services.photoFiles.savePhoto = () => new Promise(() => {});
+    device.services[serviceName][methodName] = () => new Promise(() => {});
     await tap('New site', 'Choose from library');
     expect(getButton('Save')).toBeDisabled();
   });
 
   test('retaking leaves one file', async () => {
-    const device = await renderApp({ notebook: { sites: [buildSite({ photoUri: 'photos/old.jpg' })] } });
+    const device = await renderApp({
+      notebook: { sites: [buildSite({ photoUri: 'photos/old.jpg' })] },
+    });
     await openSite();
     await tap('Edit', 'Retake', 'Retake', 'Save');
     expect([...device.photos]).toEqual([device.getRecords('sites')[0].photoUri]);

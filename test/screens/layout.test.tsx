@@ -14,7 +14,9 @@ const WESTERLY = { windFromDeg: 270, windStrength: 'moderate' };
 const TREE = { x: 0.5, y: 0.15 };
 
 async function openLayout(siteFields = WESTERLY, layoutFields = {}) {
-  const device = await renderApp({ notebook: { sites: [buildSite(siteFields)], layouts: [buildLayout(layoutFields)] } });
+  const device = await renderApp({
+    notebook: { sites: [buildSite(siteFields)], layouts: [buildLayout(layoutFields)] },
+  });
   await openSite();
   await tap('Layout');
   return { ...device, getLayout: () => device.getRecords('layouts')[0] };
@@ -27,7 +29,10 @@ async function dragDoor(bearings, endState = State.END) {
     const { x, y } = getPolarPoint(bearingDeg, handleOrbitRadius);
     return { x: 24, y: 24, absoluteX: 200 + x, absoluteY: 400 + y };
   });
-  fireGestureHandler(getByGestureTestId('door-handle'), [...touches, { ...touches.at(-1), state: endState }]);
+  fireGestureHandler(getByGestureTestId('door-handle'), [
+    ...touches,
+    { ...touches.at(-1), state: endState },
+  ]);
   await advanceTime();
 }
 
@@ -60,7 +65,9 @@ describe('rotation', () => {
 
   test('a screen reader can turn the door', async () => {
     const { getLayout } = await openLayout();
-    fireEvent(screen.getByRole('slider', { name: 'Door direction' }), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+    fireEvent(screen.getByRole('adjustable', { name: 'Door direction' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
     await advanceTime();
     expect(getLayout().tentRotationDeg).toBe(345);
   });
@@ -89,7 +96,9 @@ describe('hint and drawing', () => {
   test('a new hint is announced', async () => {
     await openLayout();
     await dragDoor([60, 120]);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Door faces 30° off downwind – good');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Door faces 30° off downwind – good',
+    );
   });
 
   test('calm reads "no wind set"', async () => {
@@ -99,7 +108,9 @@ describe('hint and drawing', () => {
 
   test('wind from 270° rotates the southward arrow to point east', async () => {
     await openLayout();
-    expect(screen.UNSAFE_getAllByType(WindArrow).at(-1).findByType(G).props.transform).toBe('rotate(270)');
+    expect(screen.UNSAFE_getAllByType(WindArrow).at(-1).findByType(G).props.transform).toBe(
+      'rotate(270)',
+    );
   });
 
   test('level ground is described as level', async () => {
@@ -128,7 +139,12 @@ describe('markers', () => {
   test('a dragged tree stays inside the plan', async () => {
     const { getLayout } = await openLayout(WESTERLY, { trees: [TREE] });
     const farAway = { absoluteX: 0, absoluteY: 2000 };
-    fireGestureHandler(getByGestureTestId('marker-0'), [{ absoluteX: 0, absoluteY: 0 }, farAway, farAway, farAway]);
+    fireGestureHandler(getByGestureTestId('marker-0'), [
+      { absoluteX: 0, absoluteY: 0 },
+      farAway,
+      farAway,
+      farAway,
+    ]);
     await advanceTime();
     expect(getLayout().trees).toEqual([{ x: 0.5, y: 0.935 }]);
   });

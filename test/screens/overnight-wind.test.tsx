@@ -7,11 +7,20 @@ import { createFakeDevice } from '../fake-services';
 import { advanceTime, launchApp, openSite, press, tap } from '../render-app';
 
 const site = buildSite({ ...POSITION, windFromDeg: 270, windStrength: 'light' });
-const cachedHint = { siteId: site.id, fetchedAt: '2026-09-18T22:30:00.000Z', hours: [buildWindHour('2026-09-19T02:00-07:00', 90)] };
+const cachedHint = {
+  siteId: site.id,
+  fetchedAt: '2026-09-18T22:30:00.000Z',
+  hours: [buildWindHour('2026-09-19T02:00-07:00', 90)],
+};
 
 async function openLayout(notebook = {}, services = {}) {
   const device = createFakeDevice({
-    notebook: { sites: [site], layouts: [buildLayout({ tentRotationDeg: 90 })], appState: [buildAppState({ windHintEnabled: true })], ...notebook },
+    notebook: {
+      sites: [site],
+      layouts: [buildLayout({ tentRotationDeg: 90 })],
+      appState: [buildAppState({ windHintEnabled: true })],
+      ...notebook,
+    },
   });
   Object.assign(device.services, services);
   await launchApp(device);
@@ -32,7 +41,9 @@ test('a fresh forecast is summarized in one sentence', async () => {
 
 test('speeds follow the unit setting', async () => {
   await openLayout({ appState: [buildAppState({ windHintEnabled: true, units: 'imperial' })] });
-  expect(screen.getByRole('checkbox', { name: /^Preview 8\spm: from the west, 9 mph, Good/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('checkbox', { name: /^Preview 8\spm: from the west, 9 mph, Good/ }),
+  ).toBeOnTheScreen();
 });
 
 test('selecting an hour previews it without changing the site', async () => {

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSite, POSITION } from '../factories';
-import { advanceTime, getButton, openSite, renderApp, restartApp, setAppState, tap } from '../render-app';
+import {
+  advanceTime,
+  getButton,
+  openSite,
+  renderApp,
+  restartApp,
+  setAppState,
+  tap,
+} from '../render-app';
 
 async function openNewForm(sensors, notebook) {
   const device = await renderApp({ sensors, notebook });
@@ -89,13 +97,21 @@ test.each([
 });
 
 test('the area of a nearby site is the first suggestion', async () => {
-  const sites = [buildSite({ name: 'Far', areaTag: 'Coast' }), buildSite({ areaTag: 'North Fork', ...POSITION })];
+  const sites = [
+    buildSite({ name: 'Far', areaTag: 'Coast' }),
+    buildSite({ areaTag: 'North Fork', ...POSITION }),
+  ];
   await openNewForm({}, { sites });
-  expect(screen.getAllByRole('button', { name: /^Area / })[0]).toHaveAccessibleName('Area North Fork, nearby');
+  expect(screen.getAllByRole('button', { name: /^Area / })[0]).toHaveAccessibleName(
+    'Area North Fork, nearby',
+  );
 });
 
 test('Site detail gives the way back on request', async () => {
-  await renderApp({ notebook: { sites: [buildSite(POSITION)] }, sensors: { lat: POSITION.lat - 0.003, lon: POSITION.lon } });
+  await renderApp({
+    notebook: { sites: [buildSite(POSITION)] },
+    sensors: { lat: POSITION.lat - 0.003, lon: POSITION.lon },
+  });
   await openSite();
   await tap('Way back here');
   await advanceTime(300);

@@ -14,7 +14,9 @@ function launchWithValue(key, text) {
 
 test('a failed read shows an error, and Retry opens the notebook', async () => {
   const device = createFakeDevice({ notebook: { sites: [buildSite()] } });
-  const getItem = jest.spyOn(device.services.storage, 'getItem').mockRejectedValue(new Error('EIO'));
+  const getItem = jest
+    .spyOn(device.services.storage, 'getItem')
+    .mockRejectedValue(new Error('EIO'));
   await launchApp(device);
   expect(screen.getByText('Your notebook could not be opened')).toBeOnTheScreen();
 
@@ -23,17 +25,23 @@ test('a failed read shows an error, and Retry opens the notebook', async () => {
   expect(getListedSiteNames()).toEqual(['Larch bench']);
 });
 
-test.each([TRUNCATED, '{"sites":[]}'])('the corrupt value %s is an error, not an empty list', async (text) => {
-  await launchWithValue('leeside.sites', text);
-  expect(screen.getByText('Your sites could not be read')).toBeOnTheScreen();
-});
+test.each([TRUNCATED, '{"sites":[]}'])(
+  'the corrupt value %s is an error, not an empty list',
+  async (text) => {
+    await launchWithValue('leeside.sites', text);
+    expect(screen.getByText('Your sites could not be read')).toBeOnTheScreen();
+  },
+);
 
-test.each(['layouts', 'appState'])('corrupt %s can be set aside without losing anything', async (name) => {
-  const device = await launchWithValue(`leeside.${name}`, TRUNCATED);
-  await tap('Set aside and continue');
-  expect(getListedSiteNames()).toEqual(['Larch bench']);
-  expect([...device.values.values()]).toContain(TRUNCATED);
-});
+test.each(['layouts', 'appState'])(
+  'corrupt %s can be set aside without losing anything',
+  async (name) => {
+    const device = await launchWithValue(`leeside.${name}`, TRUNCATED);
+    await tap('Set aside and continue');
+    expect(getListedSiteNames()).toEqual(['Larch bench']);
+    expect([...device.values.values()]).toContain(TRUNCATED);
+  },
+);
 
 test('a corrupt value stays in place when it cannot be copied', async () => {
   const device = await launchWithValue('leeside.sites', TRUNCATED);

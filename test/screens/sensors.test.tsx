@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAppState, buildLayout, buildSite } from '../factories';
-import { advanceTime, getButton, openSite, openTab, renderApp, setAppState, setSlope, tap } from '../render-app';
+import {
+  advanceTime,
+  getButton,
+  openSite,
+  openTab,
+  renderApp,
+  setAppState,
+  setSlope,
+  tap,
+} from '../render-app';
 
 const MEASURE = 'Lay phone down to measure';
 const LOCK_TIME_MS = 4000;
@@ -55,13 +64,19 @@ describe('measure slope', () => {
     expectSlope(0, '0');
   });
 
-  test.each([{ compass: 'missing' }, { compass: 'silent' }, { permission: 'denied' }])('with %j it fills the slope alone and says so', async (sensors) => {
-    await measureSlope(sensors);
-    await advanceTime(LOCK_TIME_MS);
-    expect(screen.getByText(/^Measured 5° without a compass/)).toBeOnTheScreen();
-  });
+  test.each([{ compass: 'missing' }, { compass: 'silent' }, { permission: 'denied' }])(
+    'with %j it fills the slope alone and says so',
+    async (sensors) => {
+      await measureSlope(sensors);
+      await advanceTime(LOCK_TIME_MS);
+      expect(screen.getByText(/^Measured 5° without a compass/)).toBeOnTheScreen();
+    },
+  );
 
-  test.each([['Keep 9°', 9, '0'], ['Use this reading', 5, '135']])('a slope set by hand waits for the choice "%s"', async (choice, slopeDeg, headingText) => {
+  test.each([
+    ['Keep 9°', 9, '0'],
+    ['Use this reading', 5, '135'],
+  ])('a slope set by hand waits for the choice "%s"', async (choice, slopeDeg, headingText) => {
     await renderApp();
     await tap('New site');
     await setSlope(9);
@@ -72,7 +87,10 @@ describe('measure slope', () => {
   });
 
   test('the stored bias comes off the reading', async () => {
-    await measureSlope({ headingDeg: 135 }, { appState: [buildAppState({ levelBias: { x: 0, y: 0.0349 } })] });
+    await measureSlope(
+      { headingDeg: 135 },
+      { appState: [buildAppState({ levelBias: { x: 0, y: 0.0349 } })] },
+    );
     expectSlope(3, '135');
   });
 
@@ -84,7 +102,9 @@ describe('measure slope', () => {
 
 describe('calibration', () => {
   async function calibrate(firstDeg, secondDeg) {
-    const device = await renderApp({ sensors: { slopeDeg: firstDeg, downhillDeg: 0, headingDeg: 0 } });
+    const device = await renderApp({
+      sensors: { slopeDeg: firstDeg, downhillDeg: 0, headingDeg: 0 },
+    });
     await openTab('Settings');
     await tap(/Calibrate the level/);
     await advanceTime(LOCK_TIME_MS);
@@ -142,7 +162,10 @@ describe('use compass', () => {
 
 describe('line it up', () => {
   async function openAlignment(sensors) {
-    const device = await renderApp({ sensors, notebook: { sites: [buildSite()], layouts: [buildLayout({ tentRotationDeg: 120 })] } });
+    const device = await renderApp({
+      sensors,
+      notebook: { sites: [buildSite()], layouts: [buildLayout({ tentRotationDeg: 120 })] },
+    });
     await openSite();
     await tap('Layout', 'Line it up');
     await advanceTime(300);
@@ -170,6 +193,16 @@ describe('line it up', () => {
     device.simulator.updateState({ compass: 'silent' });
     await advanceTime(6000);
     expect(screen.getByText('Lined up')).toBeOnTheScreen();
+  });
+
+  test('recovers from a transient compass error', async () => {
+    const device = await openAlignment();
+    device.simulator.updateState({ compass: 'missing' });
+    await advanceTime(300);
+    expect(screen.getByText('Finding north…')).toBeOnTheScreen();
+    device.simulator.updateState({ compass: 'working' });
+    await advanceTime(1500);
+    expect(screen.getByText('Turn 20° left')).toBeOnTheScreen();
   });
 
   test('without a compass it gives the bearing', async () => {

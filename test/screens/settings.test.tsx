@@ -48,7 +48,9 @@ test('the red light on the Shelf returns to the earlier appearance', async () =>
 });
 
 describe('Delete all data', () => {
-  const notebook = { sites: [buildSite({ photoUri: 'photos/a.jpg' }), buildSite({ name: 'Other' })] };
+  const notebook = {
+    sites: [buildSite({ photoUri: 'photos/a.jpg' }), buildSite({ name: 'Other' })],
+  };
 
   test('says how much will go', async () => {
     await openSettings(notebook);

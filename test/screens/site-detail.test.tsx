@@ -17,21 +17,30 @@ test('a total over 100 keeps its term and gets a caption', async () => {
 });
 
 test('a danger is never called a good pitch or the best of its area', async () => {
-  await openDetail({ deadTreeHazard: true, areaTag: 'Fork' }, buildSite({ name: 'Worse', areaTag: 'Fork', slopeDeg: 12 }));
+  await openDetail(
+    { deadTreeHazard: true, areaTag: 'Fork' },
+    buildSite({ name: 'Worse', areaTag: 'Fork', slopeDeg: 12 }),
+  );
   expect(screen.queryByText(/Good pitch|best of/)).toBeNull();
   expect(screen.getByText('Dead trees overhead')).toBeOnTheScreen();
 });
 
 test('the leader of an area says so', async () => {
-  await openDetail({ areaTag: 'Fork' }, buildSite({ name: 'Worse', areaTag: 'fork', slopeDeg: 12 }));
+  await openDetail(
+    { areaTag: 'Fork' },
+    buildSite({ name: 'Worse', areaTag: 'fork', slopeDeg: 12 }),
+  );
   expect(screen.getByText('Good pitch · best of 2 here')).toBeOnTheScreen();
 });
 
-test.each(['Water', 'Leave-no-trace pitching'])('the close-to-water warning opens "%s"', async (title) => {
-  await openDetail({ waterDistance: 'under60m' });
-  await tap(new RegExp(`Read: ${title}$`));
-  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-});
+test.each(['Water', 'Leave-no-trace pitching'])(
+  'the close-to-water warning opens "%s"',
+  async (title) => {
+    await openDetail({ waterDistance: 'under60m' });
+    await tap(new RegExp(`Read: ${title}$`));
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  },
+);
 
 test('Checklist appears only while the site is active', async () => {
   await openDetail();
@@ -49,12 +58,17 @@ test('the photo opens full screen', async () => {
 
 test('the list loads the thumbnail and the detail the photo', async () => {
   await openDetail({ photoUri: 'photos/a.jpg' });
-  expect(screen.UNSAFE_getAllByType(Image).map((image) => image.props.source.uri)).toEqual(['file:///documents/photos/a-thumbnail.jpg', 'file:///documents/photos/a.jpg']);
+  expect(screen.UNSAFE_getAllByType(Image).map((image) => image.props.source.uri)).toEqual([
+    'file:///documents/photos/a-thumbnail.jpg',
+    'file:///documents/photos/a.jpg',
+  ]);
 });
 
 test('a missing file shows the placeholder', async () => {
   await openDetail({ photoUri: 'photos/a.jpg' });
-  fireEvent(screen.getByLabelText('Photo of the site'), 'error', { nativeEvent: { error: 'No such file' } });
+  fireEvent(screen.getByLabelText('Photo of the site'), 'error', {
+    nativeEvent: { error: 'No such file' },
+  });
   expect(screen.getByText('Photo missing')).toBeOnTheScreen();
 });
 

@@ -3,7 +3,17 @@ import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildAppState, buildSite } from '../factories';
-import { advanceTime, choose, getButton, getScoreText, openSite, renderApp, setSlope, tap, type } from '../render-app';
+import {
+  advanceTime,
+  choose,
+  getButton,
+  getScoreText,
+  openSite,
+  renderApp,
+  setSlope,
+  tap,
+  type,
+} from '../render-app';
 
 const WIND_FIELD = 'Wind from, in degrees';
 
@@ -19,12 +29,35 @@ describe('saving', () => {
     await type('Name', ' Larch bench ');
     await type('Area', 'North Fork');
     await tap('Increase slope', 'Downhill south-east', 'Wind from west');
-    await choose('Strong', 'Shelter 2 of 5', 'Snow', 'Under 60 m', 'Pond', 'Dense', 'Low point: yes');
+    await choose(
+      'Strong',
+      'Shelter 2 of 5',
+      'Snow',
+      'Under 60 m',
+      'Pond',
+      'Dense',
+      'Low point: yes',
+    );
     await type('Notes', '<b>Flat</b>\nand dry');
     await tap('Save');
 
     expect(device.getRecords('sites')).toMatchObject([
-      { name: 'Larch bench', areaTag: 'North Fork', slopeDeg: 1, slopeHeadingDeg: 135, windFromDeg: 270, windStrength: 'strong', shelterFeel: 2, ground: 'snow', waterDistance: 'under60m', waterType: 'pond', treeCover: 'dense', lowPoint: true, notes: '<b>Flat</b>\nand dry', score: 40 },
+      {
+        name: 'Larch bench',
+        areaTag: 'North Fork',
+        slopeDeg: 1,
+        slopeHeadingDeg: 135,
+        windFromDeg: 270,
+        windStrength: 'strong',
+        shelterFeel: 2,
+        ground: 'snow',
+        waterDistance: 'under60m',
+        waterType: 'pond',
+        treeCover: 'dense',
+        lowPoint: true,
+        notes: '<b>Flat</b>\nand dry',
+        score: 40,
+      },
     ]);
   });
 
@@ -73,12 +106,16 @@ describe('validation', () => {
     await openNewForm();
     await type('Notes', 'x'.repeat(1001));
     await tap('Save');
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Give this site a name.');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Give this site a name.',
+    );
   });
 
   test('a failed Save scrolls to the invalid field', async () => {
     await openNewForm();
-    jest.mocked(View.prototype.measureLayout).mockImplementationOnce((_, onSuccess) => onSuccess(0, 508));
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementationOnce((_, onSuccess) => onSuccess(0, 508));
     await tap('Save');
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 500 });
   });
@@ -127,12 +164,17 @@ describe('wind', () => {
   test('a screen reader can adjust the dial', async () => {
     await openNewForm();
     await tap('Wind from north');
-    fireEvent(screen.getByRole('slider', { name: 'Wind from dial' }), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+    fireEvent(screen.getByRole('adjustable', { name: 'Wind from dial' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
     await advanceTime();
     expect(screen.getByLabelText(WIND_FIELD)).toHaveDisplayValue('355');
   });
 
-  test.each([['Shelter 4 of 5', /cancels the wind penalty/], ['Open', /raises the wind penalty/]])('%s explains its effect on the penalty', async (option, expected) => {
+  test.each([
+    ['Shelter 4 of 5', /cancels the wind penalty/],
+    ['Open', /raises the wind penalty/],
+  ])('%s explains its effect on the penalty', async (option, expected) => {
     await openNewForm();
     await tap('Wind from west');
     await choose(option);
@@ -160,7 +202,7 @@ describe('live score', () => {
     await openNewForm();
     await setSlope(5);
     expect(getScoreText(87)).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: /^Slope\s*−8$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Slope' })).toHaveTextContent('Slope−8');
   });
 
   test('a danger replaces "Good pitch"', async () => {
@@ -178,9 +220,24 @@ test('the area chip feeds the name chip', async () => {
 });
 
 test('"Another spot here" copies the area and wind only', async () => {
-  const site = buildSite({ areaTag: 'North Fork', windFromDeg: 270, windStrength: 'strong', ground: 'mud', photoUri: 'photos/a.jpg' });
+  const site = buildSite({
+    areaTag: 'North Fork',
+    windFromDeg: 270,
+    windStrength: 'strong',
+    ground: 'mud',
+    photoUri: 'photos/a.jpg',
+  });
   const device = await renderApp({ notebook: { sites: [site] } });
   await openSite();
   await tap('Another spot here', /^Name it/, 'Save');
-  expect(device.getRecords('sites')).toMatchObject([{ areaTag: 'North Fork', windFromDeg: 270, windStrength: 'strong', ground: 'grass', photoUri: null }, site]);
+  expect(device.getRecords('sites')).toMatchObject([
+    {
+      areaTag: 'North Fork',
+      windFromDeg: 270,
+      windStrength: 'strong',
+      ground: 'grass',
+      photoUri: null,
+    },
+    site,
+  ]);
 });

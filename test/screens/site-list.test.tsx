@@ -3,7 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { generateNotebook } from '@/dev/sample-data/generated-notebook';
 
 import { buildAppState, buildSite, NOW, POSITION } from '../factories';
-import { advanceTime, choose, getButton, getListedSiteNames, openSite, renderApp, tap, type } from '../render-app';
+import {
+  advanceTime,
+  choose,
+  getButton,
+  getListedSiteNames,
+  openSite,
+  renderApp,
+  tap,
+  type,
+} from '../render-app';
 
 const sites = [
   buildSite({ name: 'Oldest', areaTag: 'North Fork', createdAt: '2026-01-01T20:00:00.000Z' }),
@@ -56,7 +65,9 @@ test('a short list has no search', async () => {
 
 test('search narrows a long list', async () => {
   const notebook = generateNotebook(NOW, 12, 1);
-  await renderApp({ notebook: { sites: [...notebook.sites, buildSite({ notes: 'Près du glacier' })] } });
+  await renderApp({
+    notebook: { sites: [...notebook.sites, buildSite({ notes: 'Près du glacier' })] },
+  });
   await type('Search sites', 'PRES');
   expect(getListedSiteNames()).toEqual(['Larch bench']);
 });
@@ -95,7 +106,9 @@ describe('Tonight card', () => {
 
 describe('Compare', () => {
   async function openComparison(areaSites) {
-    await renderApp({ notebook: { sites: areaSites.map((site) => ({ ...site, areaTag: 'Valley' })) } });
+    await renderApp({
+      notebook: { sites: areaSites.map((site) => ({ ...site, areaTag: 'Valley' })) },
+    });
     await choose(/^Valley/);
     await tap('Compare');
   }

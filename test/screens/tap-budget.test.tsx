@@ -8,7 +8,9 @@ const SENSOR_WAIT_MS = 4000;
 /** Taps each control and waits for any sensor it starts. Nothing is typed. */
 async function completeTaps(labels) {
   for (const label of labels) {
-    fireEvent.press(screen.queryByRole('button', { name: label }) ?? screen.getByRole('radio', { name: label }));
+    fireEvent.press(
+      screen.queryByRole('button', { name: label }) ?? screen.getByRole('radio', { name: label }),
+    );
     await advanceTime(/measure|compass/.test(label) ? SENSOR_WAIT_MS : 200);
   }
 }
@@ -23,14 +25,37 @@ test('a site with name, position, slope and heading takes 4 taps', async () => {
 
 test('with wind, shelter, ground, water and cover it takes 11 taps', async () => {
   const device = await renderApp();
-  await completeTaps(['New site', 'Name it Spot 1', 'Lay phone down to measure', 'Use compass', 'Moderate', 'Shelter 4 of 5', 'Duff', 'Over 200 m', 'Lake', 'Dense', 'Save']);
+  await completeTaps([
+    'New site',
+    'Name it Spot 1',
+    'Lay phone down to measure',
+    'Use compass',
+    'Moderate',
+    'Shelter 4 of 5',
+    'Duff',
+    'Over 200 m',
+    'Lake',
+    'Dense',
+    'Save',
+  ]);
   expect(device.getRecords('sites')).toMatchObject([
-    { ...MEASURED_SITE, windFromDeg: 140, windStrength: 'moderate', shelterFeel: 4, ground: 'duff', waterDistance: 'over200m', waterType: 'lake', treeCover: 'dense' },
+    {
+      ...MEASURED_SITE,
+      windFromDeg: 140,
+      windStrength: 'moderate',
+      shelterFeel: 4,
+      ground: 'duff',
+      waterDistance: 'over200m',
+      waterType: 'lake',
+      treeCover: 'dense',
+    },
   ]);
 });
 
 test('the best door and Line it up take 3 taps from Site detail', async () => {
-  await renderApp({ notebook: { sites: [buildSite({ windFromDeg: 270, windStrength: 'light' })] } });
+  await renderApp({
+    notebook: { sites: [buildSite({ windFromDeg: 270, windStrength: 'light' })] },
+  });
   await openSite();
   await completeTaps(['Layout', 'Best door', 'Line it up']);
   expect(screen.getByText('The door should face 90° E')).toBeOnTheScreen();

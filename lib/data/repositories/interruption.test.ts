@@ -19,14 +19,30 @@ import { deleteSite, findSite, saveSite } from './sites';
 
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 500);
 const SEED = Number(process.env.SEED ?? 1);
-const WRITE_METHODS = { storage: ['setItem', 'removeItem'], photoFiles: ['savePhoto', 'deletePhoto'] };
+const WRITE_METHODS = {
+  storage: ['setItem', 'removeItem'],
+  photoFiles: ['savePhoto', 'deletePhoto'],
+};
 
 const faultArbitrary = fc.option(
-  fc.record({ callIndex: fc.nat(5), kind: fc.constantFrom('failOnce', 'diskFull', 'killBefore', 'killAfter') }),
+  fc.record({
+    callIndex: fc.nat(5),
+    kind: fc.constantFrom('failOnce', 'diskFull', 'killBefore', 'killAfter'),
+  }),
   { freq: 2 },
 );
 const actionArbitrary = fc.record({
-  kind: fc.constantFrom('create', 'create', 'edit', 'discardEdit', 'delete', 'setActive', 'tick', 'rotate', 'restart'),
+  kind: fc.constantFrom(
+    'create',
+    'create',
+    'edit',
+    'discardEdit',
+    'delete',
+    'setActive',
+    'tick',
+    'rotate',
+    'restart',
+  ),
   siteIndex: fc.nat(3),
   value: fc.nat(23),
   hasNewPhoto: fc.boolean(),
@@ -48,7 +64,8 @@ function createFaultyDevice() {
         const offset = faults.callCount++ - faults.armed?.callIndex;
         if (offset === 0 && kind === 'killAfter') await method(...args);
         if (offset === 0 && kind.startsWith('kill')) faults.isKilled = true;
-        if (faults.isKilled || offset === 0 || (offset > 0 && kind === 'diskFull')) throw new Error(`Injected ${kind}`);
+        if (faults.isKilled || offset === 0 || (offset > 0 && kind === 'diskFull'))
+          throw new Error(`Injected ${kind}`);
         return method(...args);
       };
     }
@@ -59,7 +76,9 @@ function createFaultyDevice() {
 /** The state that a user can see, in the shape of the model. */
 async function readVisibleState(store) {
   const [sites, layouts, checklists, [appState]] = await Promise.all(
-    [collections.sites, collections.layouts, collections.checklists, collections.appState].map((collection) => readRecords(store, collection)),
+    [collections.sites, collections.layouts, collections.checklists, collections.appState].map(
+      (collection) => readRecords(store, collection),
+    ),
   );
   const entries = sites.map(({ id, notes }) => [
     id,
@@ -85,10 +104,14 @@ function applyToModel(model, siteId, { kind, value }) {
     case 'delete':
       return Object.fromEntries(Object.entries(model).filter(([id]) => id !== siteId));
     case 'setActive':
-      return Object.fromEntries(Object.entries(model).map(([id, site]) => [id, { ...site, isActive: id === siteId }]));
+      return Object.fromEntries(
+        Object.entries(model).map(([id, site]) => [id, { ...site, isActive: id === siteId }]),
+      );
     case 'tick': {
       const { ticks } = model[siteId];
-      return updateSite({ ticks: ticks.includes(itemId) ? ticks.filter((id) => id !== itemId) : [...ticks, itemId] });
+      return updateSite({
+        ticks: ticks.includes(itemId) ? ticks.filter((id) => id !== itemId) : [...ticks, itemId],
+      });
     }
     case 'rotate':
       return updateSite({ rotationDeg: value * 15 });
@@ -102,11 +125,16 @@ async function submitForm(store, siteId, { kind, value, hasNewPhoto }) {
   const site = await findSite(store, siteId);
   const baseDraft = site ? createEditDraft(site) : createEmptyDraft(siteId);
   const oldPhotoUri = baseDraft.values.photoUri;
-  const photoUri = hasNewPhoto ? await importPhoto(store, 'file:///picked.jpg').catch(() => oldPhotoUri) : oldPhotoUri;
+  const photoUri = hasNewPhoto
+    ? await importPhoto(store, 'file:///picked.jpg').catch(() => oldPhotoUri)
+    : oldPhotoUri;
   const draft = { ...baseDraft, values: { ...baseDraft.values, photoUri, notes: `${value}` } };
   await saveDraft(store, draft).catch(() => {});
   if (kind === 'discardEdit') return discardDraft(store, draft);
-  return saveSite(store, { siteId, input: { ...DEFAULT_SITE_INPUT, name: siteId, photoUri, notes: `${value}` } });
+  return saveSite(store, {
+    siteId,
+    input: { ...DEFAULT_SITE_INPUT, name: siteId, photoUri, notes: `${value}` },
+  });
 }
 
 function applyToStore(store, siteId, action) {
@@ -126,8 +154,15 @@ function applyToStore(store, siteId, action) {
 
 function expectNoPhotoLostOrSiteRevived(device, deletedIds) {
   const sites = device.getRecords('sites');
-  const restorableDrafts = device.getRecords('draft').filter((draft) => isDraftCurrent(draft, sites.find(({ id }) => id === draft.siteId)));
-  const photoUris = [...sites, ...restorableDrafts.map((draft) => draft.values)].map(({ photoUri }) => photoUri);
+  const restorableDrafts = device.getRecords('draft').filter((draft) =>
+    isDraftCurrent(
+      draft,
+      sites.find(({ id }) => id === draft.siteId),
+    ),
+  );
+  const photoUris = [...sites, ...restorableDrafts.map((draft) => draft.values)].map(
+    ({ photoUri }) => photoUri,
+  );
 
   expect(photoUris.filter((photoUri) => photoUri && !device.photos.has(photoUri))).toEqual([]);
   expect(restorableDrafts.filter(({ siteId }) => deletedIds.has(siteId))).toEqual([]);
@@ -141,18 +176,25 @@ async function runSequence(actions) {
 
   for (const action of actions) {
     const siteIds = Object.keys(model);
-    const siteId = action.kind === 'create' ? device.services.createId() : siteIds[action.siteIndex % siteIds.length];
+    const siteId =
+      action.kind === 'create'
+        ? device.services.createId()
+        : siteIds[action.siteIndex % siteIds.length];
     if (action.kind === 'restart') store = createStore(device);
     if (action.kind === 'restart' || !siteId) continue;
 
     Object.assign(faults, { armed: action.fault, callCount: 0, isKilled: false });
-    const isConfirmed = await applyToStore(store, siteId, action).then(() => true, () => false);
+    const isConfirmed = await applyToStore(store, siteId, action).then(
+      () => true,
+      () => false,
+    );
     if (!action.fault) expect(isConfirmed).toBe(true);
     if (faults.isKilled) store = createStore(device);
 
     // A confirmed action took effect and a refused one did not. A killed one did either, but wholly.
     const nextModel = applyToModel(model, siteId, action);
-    const allowedStates = faults.isKilled && !isConfirmed ? [model, nextModel] : [isConfirmed ? nextModel : model];
+    const allowedStates =
+      faults.isKilled && !isConfirmed ? [model, nextModel] : [isConfirmed ? nextModel : model];
     const storedState = await readVisibleState(createStore(device));
     expect(allowedStates).toContainEqual(storedState);
     expect(await readVisibleState(store)).toEqual(storedState);
@@ -165,6 +207,10 @@ async function runSequence(actions) {
 
 test(
   'no failure or interruption loses confirmed data or revives deleted data',
-  () => fc.assert(fc.asyncProperty(fc.array(actionArbitrary, { maxLength: 25, size: 'max' }), runSequence), { seed: SEED, numRuns: SEQUENCE_COUNT }),
+  () =>
+    fc.assert(
+      fc.asyncProperty(fc.array(actionArbitrary, { maxLength: 25, size: 'max' }), runSequence),
+      { seed: SEED, numRuns: SEQUENCE_COUNT },
+    ),
   SEQUENCE_COUNT * 200,
 );

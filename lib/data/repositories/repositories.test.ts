@@ -1,5 +1,12 @@
 import { createStore } from '@/test/create-store';
-import { buildAppState, buildLayout, buildSite, buildWindHour, NOW, POSITION } from '@/test/factories';
+import {
+  buildAppState,
+  buildLayout,
+  buildSite,
+  buildWindHour,
+  NOW,
+  POSITION,
+} from '@/test/factories';
 import { createFakeDevice } from '@/test/fake-services';
 
 import { deleteAllData } from './app-state';
@@ -29,7 +36,9 @@ beforeEach(() => {
 
 test('an edit keeps createdAt and updates the score and updatedAt', async () => {
   await saveSite(store, { siteId, input: { ...input, lowPoint: true } });
-  expect(device.getRecords('sites')).toMatchObject([{ createdAt, score: score - 15, updatedAt: NOW.toISOString() }]);
+  expect(device.getRecords('sites')).toMatchObject([
+    { createdAt, score: score - 15, updatedAt: NOW.toISOString() },
+  ]);
 });
 
 test.each(['layouts', 'checklists', 'windHints'])('an edit keeps the %s', async (name) => {
@@ -62,21 +71,33 @@ test('a forecast for an earlier position is not cached', async () => {
 test('a fresh forecast replaces the cached one', async () => {
   const freshHours = [buildWindHour(NOW, 10)];
   await saveWindHint(store, { site, hours: freshHours });
-  expect(device.getRecords('windHints')).toEqual([{ siteId, fetchedAt: NOW.toISOString(), hours: freshHours }]);
+  expect(device.getRecords('windHints')).toEqual([
+    { siteId, fetchedAt: NOW.toISOString(), hours: freshHours },
+  ]);
 });
 
 test('only the 50 most recent forecasts are kept', async () => {
-  const sites = Array.from({ length: 51 }, (_, index) => buildSite({ name: `Site ${index}`, ...POSITION }));
+  const sites = Array.from({ length: 51 }, (_, index) =>
+    buildSite({ name: `Site ${index}`, ...POSITION }),
+  );
   device = createFakeDevice({ notebook: { sites } });
   store = createStore(device);
   for (const other of sites) await saveWindHint(store, { site: other, hours });
-  expect(device.getRecords('windHints').map((hint) => hint.siteId).reverse()).toEqual(sites.slice(1).map(({ id }) => id));
+  expect(
+    device
+      .getRecords('windHints')
+      .map((hint) => hint.siteId)
+      .reverse(),
+  ).toEqual(sites.slice(1).map(({ id }) => id));
 });
 
-test.each(['layouts', 'checklists', 'windHints'])('deleting a site removes its %s', async (name) => {
-  await deleteSite(store, siteId);
-  expect(device.getRecords(name)).toEqual([]);
-});
+test.each(['layouts', 'checklists', 'windHints'])(
+  'deleting a site removes its %s',
+  async (name) => {
+    await deleteSite(store, siteId);
+    expect(device.getRecords(name)).toEqual([]);
+  },
+);
 
 test('a layout for a deleted site is not stored', async () => {
   await deleteSite(store, siteId);
