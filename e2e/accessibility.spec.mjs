@@ -26,7 +26,7 @@ function findSmallTargets(page) {
         controls
           .filter(
             (control) =>
-              control.checkVisibility() &&
+              control.checkVisibility({ visibilityProperty: true }) &&
               Math.min(control.offsetWidth, control.offsetHeight) < minSize,
           )
           .map((control) => control.ariaLabel ?? control.textContent),

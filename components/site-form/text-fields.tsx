@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +9,7 @@ import { typography } from '@/constants/theme';
 import { useAreas } from '@/lib/data/queries';
 import { filterAreaSuggestions, rankAreas, suggestSiteName } from '@/lib/suggestions';
 
-import type { SectionProps } from './use-site-form';
+import type { SectionProps, SiteForm } from './use-site-form';
 
 export function NameField({ form }: SectionProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'name' });
@@ -47,11 +48,16 @@ function NameSuggestion({ form, onSelect }: SectionProps & { onSelect: (name: st
   );
 }
 
+/** Memoized by hand: React Compiler would measure the distance to every site on each keystroke. */
+function useRankedAreas(form: SiteForm) {
+  const areas = useAreas();
+  const position = useWatch({ control: form.control, name: 'position' });
+  return useMemo(() => rankAreas(areas, position), [areas, position]);
+}
+
 export function AreaField({ form }: SectionProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'areaTag' });
-  const position = useWatch({ control: form.control, name: 'position' });
-  const rankedAreas = rankAreas(useAreas(), position);
-  const suggestions = filterAreaSuggestions(rankedAreas, field.value);
+  const suggestions = filterAreaSuggestions(useRankedAreas(form), field.value);
 
   return (
     <TextField

@@ -26,17 +26,29 @@ export function AreaFilter({ areas, siteCount, selectedKey, onSelect }: Props) {
       aria-label="Filter by area"
       data={options}
       keyExtractor={({ key }) => (key === null ? 'all' : `area:${key}`)}
-      renderItem={({ item: { key, label, count } }) => (
-        <Chip
-          label={label}
-          count={count}
-          accessibleName={`${label}, ${formatCount(count, 'site')}`}
-          selected={key === selectedKey}
-          onPress={() => onSelect(key)}
-        />
+      renderItem={({ item }) => (
+        <AreaChip option={item} isSelected={item.key === selectedKey} onSelect={onSelect} />
       )}
-      initialNumToRender={5}
+      initialNumToRender={4}
       windowSize={3}
+    />
+  );
+}
+
+type ChipProps = {
+  option: { key: string | null; label: string; count: number };
+  isSelected: boolean;
+  onSelect: Props['onSelect'];
+};
+
+function AreaChip({ option: { key, label, count }, isSelected, onSelect }: ChipProps) {
+  return (
+    <Chip
+      label={label}
+      count={count}
+      accessibleName={`${label}, ${formatCount(count, 'site')}`}
+      selected={isSelected}
+      onPress={() => onSelect(key)}
     />
   );
 }

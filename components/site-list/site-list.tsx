@@ -16,6 +16,8 @@ import { SearchField } from './search-field';
 import { SiteCard } from './site-card';
 
 const MIN_SEARCHABLE_SITE_COUNT = 8;
+/** About two rows are rendered beyond each edge of the screen. */
+const DRAW_DISTANCE = 200;
 const CREATE_BUTTON_CLEARANCE = 88;
 
 type Props = {
@@ -75,6 +77,7 @@ export function SiteList({
         )}
         // By default the list would follow its old first row after a re-sort.
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

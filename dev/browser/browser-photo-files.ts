@@ -3,7 +3,7 @@ import { getThumbnailUri } from '@/lib/photo-path';
 import type { PhotoFiles } from '@/lib/services/types';
 import { clear, del, entries, set } from 'idb-keyval';
 
-import { drawSamplePhoto } from '../sample-data/sample-photos';
+import { getSamplePhotoUrl } from '../sample-data/sample-photos';
 
 /** An empty image, which fails to load as a missing file does. */
 const MISSING_FILE_URI = 'data:image/jpeg;base64,';
@@ -37,8 +37,7 @@ export async function createBrowserPhotoFiles(): Promise<PhotoFiles> {
       objectUrls.clear();
       await clear();
     },
-    // The fragment shows which file an image element has loaded.
     getAbsoluteUri: (fileUri) =>
-      `${objectUrls.get(fileUri) ?? drawSamplePhoto(fileUri) ?? MISSING_FILE_URI}#${fileUri}`,
+      objectUrls.get(fileUri) ?? getSamplePhotoUrl(fileUri) ?? MISSING_FILE_URI,
   };
 }

@@ -35,7 +35,7 @@ const NOTE_SENTENCES = [
   'The spring ran dry in August.',
   'Room for two tents.',
 ] as const;
-const MEAN_SITES_PER_AREA = 8;
+const SITES_PER_AREA = 5;
 
 /** A Lehmer generator, so that a seed always gives the same notebook. */
 function createRandomSource(seed: number) {
@@ -52,7 +52,7 @@ function createRandomSource(seed: number) {
 /** Every site has a photo and a layout, and every third a checklist. The newest is active and has 20 trees. */
 export function generateNotebook(now: Date, siteCount: number, seed: number): Notebook {
   const { getInteger, pickItem } = createRandomSource(seed);
-  const areaCount = Math.max(1, Math.floor(siteCount / MEAN_SITES_PER_AREA));
+  const areaCount = Math.max(1, Math.floor(siteCount / SITES_PER_AREA));
   const areaTags = Array.from(
     { length: areaCount },
     (_, index) => `${pickItem(ADJECTIVES)} ${pickItem(REGIONS)} ${index + 1}`,

@@ -1,5 +1,5 @@
 import { useQuery, useSuspenseQueries, useSuspenseQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { DEFAULT_APP_STATE, type AppState } from '@/lib/app-state';
 import { getAreas, type Area } from '@/lib/area-tag';
@@ -31,8 +31,9 @@ function useSiteRecord<Item extends { siteId: string }>(
   return useRecords(collection, (records) => records.find((record) => record.siteId === siteId));
 }
 
+/** Deferred, so that screens which sort or group every site do not delay the one that saved. */
 export function useSites(): Site[] {
-  return useRecords(collections.sites, (sites) => sites);
+  return useDeferredValue(useRecords(collections.sites, (sites) => sites));
 }
 
 export function useAreas(): Area[] {

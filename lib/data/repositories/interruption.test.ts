@@ -1,6 +1,6 @@
 // A model-based test: random user actions run against the real repositories while storage and file
 // calls fail or the app is killed. SEQUENCE_COUNT and SEED set the size and seed of the run.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DEFAULT_SITE_INPUT } from '@/lib/site';
 import { createEditDraft, createEmptyDraft, isDraftCurrent } from '@/lib/site-form';
