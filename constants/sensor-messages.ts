@@ -1,6 +1,6 @@
 import type { SensorProblem } from '@/lib/hooks/use-sensor';
 
-export type SensorMessage = { title: string; detail: string };
+type SensorMessage = { title: string; detail: string };
 export type SensorMessages = Record<SensorProblem, SensorMessage>;
 
 export const POSITION_MESSAGES: SensorMessages = {

@@ -1,21 +1,37 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-const dayFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
+// A formatter keeps the time zone that it was created in, and the phone's zone can change. These
+// are cached for list rows, so they use UTC and are given the local calendar date.
+const dayFormat = new Intl.DateTimeFormat(undefined, {
+  month: 'short',
+  day: 'numeric',
+  timeZone: 'UTC',
+});
 const dayAndYearFormat = new Intl.DateTimeFormat(undefined, {
   month: 'short',
   day: 'numeric',
   year: 'numeric',
+  timeZone: 'UTC',
 });
+
+function toUtcCalendarDate(date: Date): number {
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
+}
+
+export function formatMonthAndDay(date: Date): string {
+  return dayFormat.format(toUtcCalendarDate(date));
+}
 
 export function formatDay(date: Date, now: Date): string {
   const daysAgo = differenceInCalendarDays(now, date);
   if (daysAgo === 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
-  return (date.getFullYear() === now.getFullYear() ? dayFormat : dayAndYearFormat).format(date);
+  return date.getFullYear() === now.getFullYear()
+    ? formatMonthAndDay(date)
+    : dayAndYearFormat.format(toUtcCalendarDate(date));
 }
 
-// Times use no cached formatter: it would keep its time zone after the phone has changed zone.
 export function formatTime(date: Date): string {
   return restyleTime(date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' }));
 }

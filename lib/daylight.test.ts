@@ -30,7 +30,7 @@ test.each([
   ['2025-03-08T21:00-08:00', YOSEMITE, /^After dark$/, /^First light 6:5\d/],
   ['2025-07-01T00:30+02:00', MADRID, /^After dark$/, /^First light/],
   ['2025-06-21T23:00+02:00', TROMSO, /^The sun stays up$/, /^No sunset/],
-  ['2025-06-21T20:00Z', REYKJAVIK, /^Light all night$/, /^Twilight/],
+  ['2025-06-21T20:00Z', REYKJAVIK, /^Light all night$/, /^It stays dusk/],
   ['2025-12-21T12:00+01:00', SVALBARD, /^Dark all day$/, /^No sunrise/],
 ])('at %s, %j reads %s', (time, position, headline, detail) => {
   const now = new Date(time);

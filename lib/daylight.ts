@@ -60,7 +60,7 @@ export function describeDaylight(
     case 'polarDay':
       return { headline: 'The sun stays up', detail: 'No sunset tonight' };
     case 'twilightAllNight':
-      return { headline: 'Light all night', detail: 'Twilight until sunrise' };
+      return { headline: 'Light all night', detail: 'It stays dusk until sunrise' };
     case 'polarNight':
       return { headline: 'Dark all day', detail: 'No sunrise today' };
   }

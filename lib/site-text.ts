@@ -5,8 +5,8 @@ import type { Site } from './site';
 
 export function formatAreaAndDay(site: Site, now: Date): string {
   const day = formatDay(new Date(site.createdAt), now);
-  // U+2068 and U+2069 isolate the tag, so that a right-to-left one does not reorder the date.
-  return site.areaTag ? `\u2068${site.areaTag}\u2069 · ${day}` : day;
+  // Direction marks isolate the tag, so that a right-to-left one does not reorder the line.
+  return site.areaTag ? `\u200e\u2068${site.areaTag}\u2069 · ${day}` : day;
 }
 
 /** Names the site's largest penalty, such as "5° slope". */

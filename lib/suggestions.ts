@@ -1,4 +1,5 @@
 import { getAreaKey, UNTAGGED_AREA_KEY, type Area } from './area-tag';
+import { formatMonthAndDay } from './date-text';
 import { calculateDistance, getSitePosition, type Position } from './position';
 import { MAX_NAME_LENGTH } from './site-form';
 import { collapseWhitespace, countCodePoints, normalizeForSearch } from './text';
@@ -45,6 +46,13 @@ export function filterAreaSuggestions(
   return suggestions
     .filter(({ key, searchText }) => key !== currentKey && searchText.includes(query))
     .slice(0, MAX_AREA_SUGGESTIONS);
+}
+
+/** Suggests a name such as "Sep 18 camp", so that a first visit needs no typing. Null when taken. */
+export function suggestNewArea(existingAreas: AreaSuggestion[], now: Date): string | null {
+  const label = `${formatMonthAndDay(now)} camp`;
+  const areaKey = getAreaKey(label);
+  return existingAreas.some(({ key }) => key === areaKey) ? null : label;
 }
 
 /** Returns the distance to the area's nearest site, capped so that all distant areas tie. */

@@ -1,11 +1,11 @@
 import { formatDistance, formatSpeed } from './units';
 
 test.each([
-  [6, 'metric', '6 m'],
-  [999.6, 'metric', '1.0 km'],
-  [42_300, 'metric', '42 km'],
-  [6, 'imperial', '20 ft'],
-  [3219, 'imperial', '2.0 mi'],
+  [6, 'metric', '6\u00a0m'],
+  [999.6, 'metric', '1.0\u00a0km'],
+  [42_300, 'metric', '42\u00a0km'],
+  [6, 'imperial', '20\u00a0ft'],
+  [3219, 'imperial', '2.0\u00a0mi'],
 ])('%d m in %s units is %s', (distanceM, units, expected) => {
   expect(formatDistance(distanceM, units)).toBe(expected);
 });

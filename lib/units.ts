@@ -9,10 +9,10 @@ const MPH_PER_METRE_PER_SECOND = 2.23694;
 export function formatDistance(distanceM: number, units: Units): string {
   if (units === 'metric') {
     const metres = Math.round(distanceM);
-    return metres < 1000 ? `${metres} m` : `${formatLongDistance(distanceM / 1000)} km`;
+    return metres < 1000 ? `${metres}\u00a0m` : `${formatLongDistance(distanceM / 1000)}\u00a0km`;
   }
   const feet = Math.round(distanceM * FEET_PER_METRE);
-  return feet < 1000 ? `${feet} ft` : `${formatLongDistance(feet / FEET_PER_MILE)} mi`;
+  return feet < 1000 ? `${feet}\u00a0ft` : `${formatLongDistance(feet / FEET_PER_MILE)}\u00a0mi`;
 }
 
 export function formatSpeed(speedMs: number, units: Units): string {

@@ -5,7 +5,7 @@ import type { Signals } from './site';
 
 type DangerSignals = Omit<Signals, 'slopeHeadingDeg' | 'windFromDeg'>;
 
-export type Caution = { severity: 'caution'; text: string; topicIds: GuideTopicId[] };
+type Caution = { severity: 'caution'; text: string; topicIds: GuideTopicId[] };
 /** `label` is the short form that replaces the score's word. */
 export type Danger = { severity: 'danger'; text: string; topicIds: GuideTopicId[]; label: string };
 export type Warning = Danger | Caution;

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ComparisonTable } from '@/components/comparison/comparison-table';
 import { AppText } from '@/components/ui/app-text';
@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column } from '@/components/ui/stack';
 import { compareSites, rankSites } from '@/lib/comparison';
 import { useArea } from '@/lib/data/queries';
+import { useGoBackWhen } from '@/lib/hooks/use-go-back-when';
 
 import type { StackScreenProps } from '../routes';
 
@@ -16,13 +17,11 @@ const PAGE_SIZE = 20;
 
 export function AreaComparisonScreen({ navigation, route }: StackScreenProps<'AreaComparison'>) {
   const area = useArea(route.params.areaKey);
-  const isFocused = useIsFocused();
+
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   // The area's last site was deleted or moved while its detail screen was open.
-  useEffect(() => {
-    if (!area && isFocused) navigation.goBack();
-  }, [area, isFocused, navigation]);
+  useGoBackWhen(!area);
   if (!area) return null;
 
   const { leader, headline, reason } = compareSites(area.sites);
@@ -33,7 +32,7 @@ export function AreaComparisonScreen({ navigation, route }: StackScreenProps<'Ar
       <ScreenHeader title={area.label} onBack={navigation.goBack} />
       <ScreenBody>
         <Column gap="xxs">
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" style={styles.headline}>
             {headline}
           </AppText>
           <AppText color="onSurfaceVariant">{reason}</AppText>
@@ -53,3 +52,6 @@ export function AreaComparisonScreen({ navigation, route }: StackScreenProps<'Ar
     </Screen>
   );
 }
+
+// The sentence is English even when it starts with a right-to-left name.
+const styles = StyleSheet.create({ headline: { writingDirection: 'ltr' } });

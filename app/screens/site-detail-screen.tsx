@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SitePhoto } from '@/components/photo/site-photo';
@@ -17,8 +16,10 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column, Row } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
+import { getAreaKey } from '@/lib/area-tag';
 import { useUpdateAppState } from '@/lib/data/mutations';
-import { useSetting, useSite } from '@/lib/data/queries';
+import { useArea, useSetting, useSite } from '@/lib/data/queries';
+import { useGoBackWhen } from '@/lib/hooks/use-go-back-when';
 import { getSitePosition } from '@/lib/position';
 import { useServices } from '@/lib/services/context';
 import { createDraftFromSite, createEditDraft, type Draft } from '@/lib/site-form';
@@ -33,13 +34,11 @@ export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDe
   const { createId } = useServices();
   const { height } = useWindowDimensions();
   const site = useSite(siteId);
+  const area = useArea(site?.areaTag ? getAreaKey(site.areaTag) : null);
   const isActive = useSetting('activeSiteId') === siteId;
   const updateAppState = useUpdateAppState();
 
-  // The site was deleted.
-  useEffect(() => {
-    if (!site) navigation.goBack();
-  }, [site, navigation]);
+  useGoBackWhen(!site);
   if (!site) return null;
 
   const { photoUri } = site;
@@ -88,7 +87,7 @@ export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDe
           <SitePhoto photoUri={null} variant="cover" style={styles.placeholder} />
         )}
         <Column gap="md" style={styles.content}>
-          <SiteSummary site={site} isActive={isActive} />
+          <SiteSummary site={site} area={area} isActive={isActive} />
 
           <Divider />
           <ScoreBreakdown signals={site} />
@@ -123,6 +122,13 @@ export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDe
           )}
           <Divider />
           <Column gap="xs">
+            {area && area.sites.length > 1 && (
+              <Button
+                icon="scale-balance"
+                label={`Compare ${area.sites.length} spots`}
+                onPress={() => navigation.navigate('AreaComparison', { areaKey: area.key })}
+              />
+            )}
             <Button
               icon="plus"
               label="Another spot here"

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { DiscardDialog } from '@/components/site-form/discard-dialog';
@@ -9,6 +8,7 @@ import { WindSection } from '@/components/site-form/wind-section';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useSaveSite } from '@/lib/data/mutations';
+import { useGoBackWhen } from '@/lib/hooks/use-go-back-when';
 
 import type { StackScreenProps } from '../routes';
 
@@ -19,9 +19,7 @@ export function WindFormScreen({ navigation, route }: StackScreenProps<'WindForm
   const { scrollRef, contentRef, createAnchorRef, revealFirstError } = useFormScroll();
   const { mutate: saveSite, isPending, isSuccess, error } = useSaveSite();
 
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+  useGoBackWhen(isSuccess);
 
   const submitForm = () =>
     void form.handleSubmit(

@@ -36,8 +36,8 @@ import { RotationControls } from './rotation-controls';
 import { useLayoutEditor } from './use-layout-editor';
 
 const MAX_DIAGRAM_SIZE = 420;
-/** The height of the status bar, header, hint and footer on the smallest phones. */
-const CHROME_HEIGHT = 276;
+/** On the smallest phones: the status bar, header, hint, footer and the top edge of the toolbar. */
+const CHROME_HEIGHT = 296;
 
 type Props = {
   site: Site;
@@ -147,11 +147,7 @@ export function LayoutEditor({
         />
         <Column gap="sm" style={styles.details}>
           {previewHour && (
-            <Chip
-              icon="close"
-              label="Back to the recorded wind"
-              onPress={() => setPreviewHour(null)}
-            />
+            <Chip icon="close" label="End the preview" onPress={() => setPreviewHour(null)} />
           )}
           <LayoutToolbar
             signals={site}

@@ -32,7 +32,7 @@ export function MarkerControls({ markerId, onNudge, onRemove, onDone }: Props) {
   return (
     <>
       <Row gap="xxs" style={styles.directions}>
-        <AppText variant="subheading" maxFontSizeMultiplier={1.1} style={styles.name}>
+        <AppText variant="subheading" style={styles.name}>
           {name}
         </AppText>
         {DIRECTIONS.map(({ bearingDeg, icon }) => (

@@ -27,10 +27,10 @@ export function RotationControls({ doorBearingDeg, onRotate, onSuggest, onAlign 
           style={styles.stepButton}
         />
         <Column fill accessible>
-          <AppText variant="heading" centered maxFontSizeMultiplier={1.1}>
+          <AppText variant="heading" centered>
             {formatBearing(doorBearingDeg)}
           </AppText>
-          <AppText variant="overline" centered maxFontSizeMultiplier={1.1}>
+          <AppText variant="overline" centered>
             Door faces
           </AppText>
         </Column>

@@ -18,7 +18,7 @@ const VIEW_BOX_SIZE = 320;
 export function AlignmentCompass({ alignment }: { alignment: Alignment | null }) {
   const palette = usePalette();
   const window = useWindowDimensions();
-  const size = Math.min(VIEW_BOX_SIZE, window.width - 60, window.height * 0.4);
+  const size = Math.min(VIEW_BOX_SIZE, window.width - 60, window.height * 0.55 - 125);
   const turnDeg = alignment?.turnDeg ?? 0;
   const angle = useSharedValue(turnDeg);
   const color = alignment?.isAligned ? palette.success : palette.primary;

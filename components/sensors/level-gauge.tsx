@@ -23,7 +23,7 @@ export function LevelGauge({ gravity, progress }: Props) {
   const styles = useThemedStyles();
   const palette = usePalette();
   const window = useWindowDimensions();
-  const size = Math.min(VIEW_BOX_SIZE, window.width - 80, window.height * 0.36);
+  const size = Math.min(VIEW_BOX_SIZE, window.width - 80, window.height * 0.55 - 150);
 
   return (
     <View aria-hidden style={styles.gauge}>

@@ -25,8 +25,8 @@ export function DeleteSiteButton({ site }: { site: Site }) {
       />
       {isConfirming && (
         <ConfirmDialog
-          title={`Delete ${site.name}?`}
-          message="Its photo, layout and checklist go with it. This cannot be undone."
+          title="Delete this site?"
+          message={`“${site.name}” will go, with its photo, layout and checklist. This cannot be undone.`}
           confirmLabel="Delete"
           errorMessage={error && `Not deleted. ${describeWriteError(error)}`}
           isPending={isPending}

@@ -45,7 +45,9 @@ export function SignalGrid({ signals }: { signals: Signals }) {
     <View style={styles.grid}>
       {figures.map(({ label, value }) => (
         <View key={label} accessible style={isCompact ? styles.half : styles.third}>
-          <AppText variant="subheading">{value}</AppText>
+          <AppText variant="subheading" maxFontSizeMultiplier={1.4}>
+            {value}
+          </AppText>
           <AppText variant="overline">{label}</AppText>
         </View>
       ))}

@@ -3,9 +3,9 @@ import { ScoreRing } from '@/components/score/score-ring';
 import { ActiveBadge } from '@/components/site-list/active-badge';
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/stack';
-import { getAreaKey } from '@/lib/area-tag';
+import type { Area } from '@/lib/area-tag';
 import { compareSites } from '@/lib/comparison';
-import { useArea } from '@/lib/data/queries';
+import { useIsCompact } from '@/lib/hooks/use-is-compact';
 import { useNow } from '@/lib/hooks/use-now';
 import { getScoreBand } from '@/lib/score';
 import { SCORE_BAND_LABELS } from '@/lib/signal-text';
@@ -16,9 +16,12 @@ import { getPrimaryDanger } from '@/lib/warnings';
 
 const MAX_TITLE_SIZED_NAME_LENGTH = 14;
 
-export function SiteSummary({ site, isActive }: { site: Site; isActive: boolean }) {
+type Props = { site: Site; area: Area | undefined; isActive: boolean };
+
+export function SiteSummary({ site, area, isActive }: Props) {
   const now = useNow();
-  const area = useArea(site.areaTag === null ? null : getAreaKey(site.areaTag));
+  const hasRoomForTitle =
+    !useIsCompact() && countCodePoints(site.name) <= MAX_TITLE_SIZED_NAME_LENGTH;
   const danger = getPrimaryDanger(site);
   const isBest = area !== undefined && compareSites(area.sites).leader?.id === site.id;
 
@@ -26,10 +29,7 @@ export function SiteSummary({ site, isActive }: { site: Site; isActive: boolean 
     <Row gap="sm">
       <Column fill>
         <AppText variant="overline">{formatAreaAndDay(site, now)}</AppText>
-        <AppText
-          role="heading"
-          variant={countCodePoints(site.name) > MAX_TITLE_SIZED_NAME_LENGTH ? 'heading' : 'title'}
-        >
+        <AppText role="heading" variant={hasRoomForTitle ? 'title' : 'heading'}>
           {site.name}
         </AppText>
         <Row wrap>

@@ -51,16 +51,9 @@ export function ScoreBar({ form, isDisabled, saveError, onSave }: Props) {
             {danger ? (
               <DangerLabel danger={danger} />
             ) : (
-              <AppText variant="subheading" maxFontSizeMultiplier={1.2}>
-                {SCORE_BAND_LABELS[getScoreBand(score)]}
-              </AppText>
+              <AppText variant="subheading">{SCORE_BAND_LABELS[getScoreBand(score)]}</AppText>
             )}
-            <AppText
-              variant="small"
-              color="onSurfaceVariant"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-            >
+            <AppText variant="small" color="onSurfaceVariant" numberOfLines={1}>
               {termsText}
             </AppText>
           </Column>

@@ -7,7 +7,13 @@ import { HorizontalList } from '@/components/ui/horizontal-list';
 import { TextField } from '@/components/ui/text-field';
 import { typography } from '@/constants/theme';
 import { useAreas } from '@/lib/data/queries';
-import { filterAreaSuggestions, rankAreas, suggestSiteName } from '@/lib/suggestions';
+import { useNow } from '@/lib/hooks/use-now';
+import {
+  filterAreaSuggestions,
+  rankAreas,
+  suggestNewArea,
+  suggestSiteName,
+} from '@/lib/suggestions';
 
 import type { SectionProps, SiteForm } from './use-site-form';
 
@@ -22,7 +28,7 @@ export function NameField({ form }: SectionProps) {
       onChangeText={field.onChange}
       errorMessage={fieldState.error?.message}
       returnKeyType="done"
-      style={styles.name}
+      style={field.value !== '' && styles.name}
       accessory={
         field.value.trim() === '' && <NameSuggestion form={form} onSelect={field.onChange} />
       }
@@ -57,12 +63,15 @@ function useRankedAreas(form: SiteForm) {
 
 export function AreaField({ form }: SectionProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'areaTag' });
-  const suggestions = filterAreaSuggestions(useRankedAreas(form), field.value);
+  const rankedAreas = useRankedAreas(form);
+  const suggestions = filterAreaSuggestions(rankedAreas, field.value);
+  const today = useNow();
+  const newArea = field.value === '' ? suggestNewArea(rankedAreas, today) : null;
 
   return (
     <TextField
       label="Area"
-      placeholder="Optional: groups spots to compare"
+      placeholder="Valley, lake or trail"
       value={field.value}
       onChangeText={field.onChange}
       errorMessage={fieldState.error?.message}
@@ -70,7 +79,7 @@ export function AreaField({ form }: SectionProps) {
       autoCorrect={false}
       returnKeyType="done"
     >
-      {suggestions.length > 0 && (
+      {(suggestions.length > 0 || newArea) && (
         <HorizontalList>
           {suggestions.map(({ label, isNearby }) => (
             <Chip
@@ -81,6 +90,14 @@ export function AreaField({ form }: SectionProps) {
               onPress={() => field.onChange(label)}
             />
           ))}
+          {newArea && (
+            <Chip
+              icon="plus"
+              label={newArea}
+              accessibleName={`New area ${newArea}`}
+              onPress={() => field.onChange(newArea)}
+            />
+          )}
         </HorizontalList>
       )}
     </TextField>

@@ -7,8 +7,9 @@ import { createStyleHook, usePalette } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { getPolarPoint } from '@/lib/bearing';
-import { formatChecklistProgress } from '@/lib/checklist';
+import { formatChecklistProgress, hasStaleTicks } from '@/lib/checklist';
 import { useChecklist } from '@/lib/data/queries';
+import { formatAge } from '@/lib/date-text';
 import { describeDaylight, getRemainingDaylight, type Daylight } from '@/lib/daylight';
 import { useIsCompact } from '@/lib/hooks/use-is-compact';
 import { getSitePosition } from '@/lib/position';
@@ -19,7 +20,11 @@ type Props = { site: Site; now: Date; onPress: () => void };
 export function ActiveSiteCard({ site, now, onPress }: Props) {
   const styles = useThemedStyles();
   const isCompact = useIsCompact();
-  const progress = `Checklist ${formatChecklistProgress(useChecklist(site.id))}`;
+  const checklist = useChecklist(site.id);
+  const progress =
+    checklist && hasStaleTicks(checklist, now)
+      ? `Checklist from ${formatAge(new Date(checklist.updatedAt), now)}`
+      : `Checklist ${formatChecklistProgress(checklist)}`;
   const position = getSitePosition(site);
   const daylight = position && getRemainingDaylight(now, position);
   const daylightText = daylight && describeDaylight(daylight, now);

@@ -22,7 +22,7 @@ export function SearchField({
       <AppTextInput
         role="searchbox"
         aria-label="Search sites"
-        placeholder="Search name, area or notes"
+        placeholder="Search sites"
         value={query}
         onChangeText={onChange}
         autoCapitalize="none"

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { typography, type ColorToken } from '@/constants/theme';
@@ -20,13 +21,27 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   subheading: 1.7,
 };
 
-export function AppText({ variant = 'body', color, centered, style, ...textProps }: Props) {
+/** Limits the font scale of all text below it, where there is no room to scroll. */
+export const FontScaleLimitContext = createContext(2);
+
+export function AppText({
+  variant = 'body',
+  color,
+  centered,
+  maxFontSizeMultiplier,
+  style,
+  ...textProps
+}: Props) {
+  const fontScaleLimit = use(FontScaleLimitContext);
   const palette = usePalette();
   const colorToken = color ?? (variant === 'overline' ? 'onSurfaceMuted' : 'onSurface');
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(
+        fontScaleLimit,
+        maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? Infinity,
+      )}
       {...textProps}
       style={[styles[variant], { color: palette[colorToken] }, centered && styles.centered, style]}
     />

@@ -38,7 +38,7 @@ export function ScreenHeader({ title, onBack, backLabel, action }: Props) {
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.trailingSide]}>{action}</View>
+      <View style={[styles.trailingSide, action !== undefined && styles.side]}>{action}</View>
     </View>
   );
 }
@@ -62,8 +62,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  side: { flex: 1, minWidth: touchTarget.minimum * 2, alignItems: 'flex-start' },
-  trailingSide: { alignItems: 'flex-end' },
+  side: { flex: 1, minWidth: touchTarget.minimum * 2, flexDirection: 'row' },
+  trailingSide: { flex: 1, justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   tabHeader: {
     minHeight: 72,

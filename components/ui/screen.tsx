@@ -4,7 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 
+import { FontScaleLimitContext } from './app-text';
 import { createStyleHook } from './theme';
+
+const FOOTER_FONT_SCALE_LIMIT = 1.2;
 
 type Props = { children: ReactNode };
 
@@ -37,7 +40,7 @@ export function ScreenFooter({ children }: Props) {
 
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
-      {children}
+      <FontScaleLimitContext value={FOOTER_FONT_SCALE_LIMIT}>{children}</FontScaleLimitContext>
     </View>
   );
 }

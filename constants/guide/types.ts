@@ -1,4 +1,4 @@
-export type GuideSection = { heading: string; paragraphs: string[] };
+type GuideSection = { heading: string; paragraphs: string[] };
 
 export type GuideTopic = {
   summary: string;

@@ -5,7 +5,7 @@ import type { Site } from '@/lib/site';
 import { createSite, getHoursAgo, type Notebook } from './records';
 import { createSamplePhotoUri } from './sample-photos';
 
-export const SAMPLE_ACTIVE_SITE_ID = 'sample-0';
+const SAMPLE_ACTIVE_SITE_ID = 'sample-0';
 
 const POSITION = { lat: 37.8761, lon: -119.3552, positionAccuracyM: 6 };
 

@@ -234,7 +234,7 @@ export const SCREEN_STATES = {
   'error-render': ['render-error', tap('New site')],
 };
 
-const ANIMATION_SETTLE_MS = 450;
+const ANIMATION_SETTLE_MS = 600;
 
 export async function openScreenState(page, stateName, theme) {
   const [scenario, ...steps] = SCREEN_STATES[stateName];

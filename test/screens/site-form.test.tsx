@@ -219,6 +219,14 @@ test('the area chip feeds the name chip', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('North Fork 2');
 });
 
+test('two spots of a first visit can be compared without typing', async () => {
+  await openNewForm();
+  await tap(/^New area/, /^Name it/, 'Save', 'Another spot here', /^Name it/);
+  await choose('Mud');
+  await tap('Save', 'Compare 2 spots');
+  expect(screen.getByRole('heading', { name: /camp 1 leads by 20$/ })).toBeOnTheScreen();
+});
+
 test('"Another spot here" copies the area and wind only', async () => {
   const site = buildSite({
     areaTag: 'North Fork',

@@ -92,6 +92,14 @@ describe('Tonight card', () => {
     expect(screen.getByText('Checklist 0 of 15')).toBeOnTheScreen();
   });
 
+  test('does not count ticks from an earlier evening as progress', async () => {
+    const checklists = [
+      { siteId: 'Larch bench', checkedItemIds: ['vents'], updatedAt: '2026-09-16T01:00:00.000Z' },
+    ];
+    await renderApp({ notebook: { sites: [buildSite()], appState: activeState, checklists } });
+    expect(screen.getByText('Checklist from 3 days ago')).toBeOnTheScreen();
+  });
+
   test('opens the checklist', async () => {
     await renderApp({ notebook: { sites: [buildSite()], appState: activeState } });
     await tap(/Tonight/);
