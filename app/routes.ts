@@ -18,8 +18,8 @@ export type StackParams = {
     /** Set by the slope measurement screen when it returns. */
     measurement?: SlopeMeasurement;
   };
-  /** `manualSlopeDeg` is the slope set by hand, which a reading replaces only on request. */
-  SlopeMeasurement: { manualSlopeDeg: number | null };
+  /** `asksBeforeReplacing` is true when the form has a slope or heading that was set by hand. */
+  SlopeMeasurement: { asksBeforeReplacing: boolean };
   LevelCalibration: undefined;
   SiteDetail: { siteId: string };
   Photo: { photoUri: string };

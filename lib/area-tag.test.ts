@@ -50,6 +50,12 @@ describe('name suggestion', () => {
     ).toBe('North Fork 3');
   });
 
+  test('skips a name that is used in another area', () => {
+    expect(suggestSiteName(buildAreas({ name: 'Spot 1', areaTag: 'North Fork' }), '')).toBe(
+      'Spot 2',
+    );
+  });
+
   test('skips a name in use', () => {
     expect(suggestSiteName(buildAreas({ name: 'spot 2' }), '')).toBe('Spot 3');
   });

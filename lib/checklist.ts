@@ -23,8 +23,8 @@ export function formatChecklistProgress(checklist: ChecklistState | undefined): 
   return `${countCheckedItems(checklist)} of ${CHECKLIST_ITEMS.length}`;
 }
 
-/** Stale ticks are from an earlier evening. */
-export function hasStaleTicks(checklist: ChecklistState, now: Date): boolean {
+/** A stale checklist has items that were checked on an earlier evening. */
+export function isChecklistStale(checklist: ChecklistState, now: Date): boolean {
   const ageMs = now.getTime() - Date.parse(checklist.updatedAt);
   return ageMs > STALE_AFTER_MS && countCheckedItems(checklist) > 0;
 }

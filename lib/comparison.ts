@@ -43,9 +43,11 @@ export function compareSites(sites: Site[]): Comparison {
     };
   }
 
-  const outranker = rankedSites.find((site) => site.score >= best.score && getPrimaryDanger(site));
-  const dangerNote = outranker
-    ? ` ${outranker.name} scores ${outranker.score} but has a danger.`
+  const excludedSite = rankedSites.find(
+    (site) => site.score >= best.score && getPrimaryDanger(site),
+  );
+  const dangerNote = excludedSite
+    ? ` ${excludedSite.name} scores ${excludedSite.score} but has a danger.`
     : '';
 
   if (best.score === runnerUp.score) {

@@ -1,5 +1,5 @@
 import { getCompassPoint } from './bearing';
-import type { ScoreBand, ScoredSignals, ScoreFactor } from './score';
+import { getScoreBand, type ScoreBand, type ScoredSignals, type ScoreFactor } from './score';
 import type { Ground, Signals, TreeCover, WaterDistance, WaterType, WindStrength } from './site';
 import type { Units } from './units';
 
@@ -58,11 +58,15 @@ export const FACTOR_LABELS: Record<ScoreFactor, string> = {
   treeCover: 'Cover',
 };
 
-export const SCORE_BAND_LABELS: Record<ScoreBand, string> = {
+const SCORE_BAND_LABELS: Record<ScoreBand, string> = {
   good: 'Good pitch',
   fair: 'Fair pitch',
   poor: 'Poor pitch',
 };
+
+export function getScoreLabel(score: number): string {
+  return SCORE_BAND_LABELS[getScoreBand(score)];
+}
 
 /** Formats points with a sign, using the typographic minus (U+2212). */
 export function formatPoints(points: number): string {

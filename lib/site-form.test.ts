@@ -87,6 +87,16 @@ test('a pasted name with line breaks and combining accents equals the typed one'
   expect(validateForm({ name: 'Co\u0302te\r\n  Sauvage\t' }).output.name).toBe('Côte Sauvage');
 });
 
+test('a name of invisible characters is empty', () => {
+  expect(getErrors({ name: '\u200b\u200d' })).toEqual({ name: ['Give this site a name.'] });
+});
+
+test('an area loses zero-width spaces but keeps the joiners of an emoji', () => {
+  expect(validateForm({ areaTag: '\u200eFork 👩\u200d👧\u200b' }).output.areaTag).toBe(
+    'Fork 👩\u200d👧',
+  );
+});
+
 test('a wind strength needs a direction', () => {
   expect(getErrors({ windStrength: 'light' })).toEqual({
     windFromText: [expect.stringContaining('Choose the side')],

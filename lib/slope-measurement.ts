@@ -1,7 +1,13 @@
 import { roundBearing } from './bearing';
 import type { HeadingReading } from './services/types';
 import type { SiteFormValues } from './site-form';
-import { calculateSlope, removeBias, type Gravity, type LevelBias } from './slope';
+import {
+  calculateSlope,
+  MIN_DIRECTIONAL_SLOPE_DEG,
+  removeBias,
+  type Gravity,
+  type LevelBias,
+} from './slope';
 
 /** In whole degrees. `heading` is the compass reading used, or null when there was none. */
 export type SlopeMeasurement = {
@@ -21,7 +27,7 @@ export function createSlopeMeasurement(
   );
   return {
     // Rounding down under 1° keeps a stored slope from lacking the direction that was too noisy to use.
-    slopeDeg: slopeDeg < 1 ? 0 : Math.round(slopeDeg),
+    slopeDeg: slopeDeg < MIN_DIRECTIONAL_SLOPE_DEG ? 0 : Math.round(slopeDeg),
     slopeHeadingDeg: slopeHeadingDeg === null ? null : roundBearing(slopeHeadingDeg),
     heading,
   };

@@ -7,8 +7,8 @@ export type LevelBias = { x: number; y: number };
 export type Slope = { slopeDeg: number; slopeHeadingDeg: number | null };
 export type Calibration = { bias: LevelBias; biasDeg: number; slopeDeg: number };
 
-const MIN_DIRECTIONAL_SLOPE_DEG = 1;
-const MAX_BIAS_DEG = 5;
+export const MIN_DIRECTIONAL_SLOPE_DEG = 1;
+const MAX_BIAS_DEG = 3;
 
 function getMagnitude({ x, y, z }: Gravity): number {
   return Math.hypot(x, y, z);

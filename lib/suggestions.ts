@@ -13,7 +13,9 @@ export type AreaSuggestion = { key: string; label: string; searchText: string; i
 export function suggestSiteName(areas: Area[], areaText: string): string {
   const areaKey = getAreaKey(areaText);
   const areaSites = areas.find((area) => area.key === areaKey)?.sites ?? [];
-  const usedNames = new Set(areaSites.map((site) => site.name.toLowerCase()));
+  const usedNames = new Set(
+    areas.flatMap(({ sites }) => sites.map((site) => site.name.toLowerCase())),
+  );
   const prefix = collapseWhitespace(areaText) || 'Spot';
 
   let number = areaSites.length + 1;

@@ -2,9 +2,19 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
-/** Trims `text` and replaces each run of whitespace, line breaks included, with one space. */
+/** Zero-width spaces and direction marks, which pasted text often carries. */
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+/** Joiners are kept inside text, where emoji and several scripts need them. */
+const OUTER_JOINERS = /^[\u200c\u200d]+|[\u200c\u200d]+$/g;
+
+/** Removes invisible characters, trims, and replaces each run of whitespace with one space. */
 export function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .trim()
+    .replace(OUTER_JOINERS, '')
+    .trim()
+    .replace(/\s+/g, ' ');
 }
 
 /** Removes the differences that a search ignores: case, accents, spacing and curly apostrophes. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { roundBearing } from './bearing';
 import { formatHour } from './date-text';
 import { getDoorHint, type DoorStatus } from './door-hint';
 import { describeWind } from './signal-text';
@@ -52,7 +53,7 @@ export function getHourWind(hour: WindHour): Pick<Signals, 'windFromDeg' | 'wind
   const windStrength = getWindStrength(hour.speedMs);
   return {
     windStrength,
-    windFromDeg: windStrength === 'calm' ? null : Math.round(hour.windFromDeg) % 360,
+    windFromDeg: windStrength === 'calm' ? null : roundBearing(hour.windFromDeg),
   };
 }
 

@@ -2,6 +2,7 @@ import { LayoutEditor } from '@/components/layout-controls/layout-editor';
 import { Screen } from '@/components/ui/screen';
 import { useLayout, useSite } from '@/lib/data/queries';
 import { useKeepAwakeOnFocus } from '@/lib/hooks/use-keep-awake-on-focus';
+import { createEmptyLayout } from '@/lib/layout';
 import { useServices } from '@/lib/services/context';
 import { createEditDraft } from '@/lib/site-form';
 
@@ -23,7 +24,7 @@ export function LayoutScreen({ navigation, route }: StackScreenProps<'Layout'>) 
     <Screen>
       <LayoutEditor
         site={site}
-        initialLayout={layout}
+        storedLayout={layout ?? createEmptyLayout(site.id)}
         onBack={navigation.goBack}
         onEditWind={() => navigation.navigate('WindForm', { draft: createEditDraft(site) })}
         onAlign={(doorBearingDeg) => void openAlignment(doorBearingDeg)}

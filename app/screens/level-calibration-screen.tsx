@@ -7,8 +7,10 @@ import { Button } from '@/components/ui/button';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column } from '@/components/ui/stack';
+import { getAngleBetween } from '@/lib/bearing';
 import { useUpdateAppState } from '@/lib/data/mutations';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import { useHeading } from '@/lib/hooks/use-heading';
 import { useKeepAwakeOnFocus } from '@/lib/hooks/use-keep-awake-on-focus';
 import { useStillGravity } from '@/lib/hooks/use-still-gravity';
 import { useServices } from '@/lib/services/context';
@@ -16,10 +18,20 @@ import { calculateCalibration, type Calibration, type Gravity } from '@/lib/slop
 
 import type { StackScreenProps } from '../routes';
 
+const MIN_TURN_DEG = 150;
+
+type Reading = { gravity: Gravity; headingDeg: number | undefined };
+
 type Step =
   | { name: 'firstReading' | 'rejected' }
-  | { name: 'turn' | 'secondReading'; first: Gravity }
+  | { name: 'turn' | 'secondReading'; first: Reading }
   | { name: 'done'; calibration: Calibration };
+
+/** Without the half turn, the slope of the surface would be stored as the phone's bias. */
+function isTurnTooSmall(first: Reading, second: Reading): boolean {
+  if (first.headingDeg === undefined || second.headingDeg === undefined) return false;
+  return getAngleBetween(first.headingDeg, second.headingDeg) < MIN_TURN_DEG;
+}
 
 function describeStep(step: Step): { title: string; detail: string } {
   switch (step.name) {
@@ -54,18 +66,20 @@ export function LevelCalibrationScreen({ navigation }: StackScreenProps<'LevelCa
   const [step, setStep] = useState<Step>({ name: 'firstReading' });
   const isReading = step.name === 'firstReading' || step.name === 'secondReading';
   const { title, detail } = describeStep(step);
+  const compass = useHeading(step.name !== 'done');
   useKeepAwakeOnFocus();
   useAnnouncement(`${title}. ${detail}`);
 
   const tilt = useStillGravity(isReading, (gravity) => {
     haptics.playSuccess();
-    if (step.name !== 'secondReading') return setStep({ name: 'turn', first: gravity });
-    const calibration = calculateCalibration(step.first, gravity);
-    if (!calibration) return setStep({ name: 'rejected' });
+    const reading = { gravity, headingDeg: compass.reading?.headingDeg };
+    if (step.name !== 'secondReading') return setStep({ name: 'turn', first: reading });
+    const calibration = calculateCalibration(step.first.gravity, gravity);
+    if (!calibration || isTurnTooSmall(step.first, reading)) return setStep({ name: 'rejected' });
     updateAppState({ levelBias: calibration.bias });
     setStep({ name: 'done', calibration });
   });
-  const reading = tilt.status === 'measuring' ? tilt : null;
+  const liveTilt = tilt.status === 'measuring' ? tilt : null;
 
   return (
     <Screen>
@@ -78,8 +92,8 @@ export function LevelCalibrationScreen({ navigation }: StackScreenProps<'LevelCa
             A camera bump tilts the phone. Two readings, half a turn apart, cancel it out.
           </AppText>
           <LevelGauge
-            gravity={reading?.gravity ?? null}
-            progress={step.name === 'turn' || step.name === 'done' ? 1 : (reading?.progress ?? 0)}
+            gravity={liveTilt?.gravity ?? null}
+            progress={step.name === 'turn' || step.name === 'done' ? 1 : (liveTilt?.progress ?? 0)}
           />
           <Column gap="xxs">
             <AppText role="heading" variant="heading" centered>

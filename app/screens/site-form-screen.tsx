@@ -83,9 +83,9 @@ export function SiteFormScreen({ navigation, route }: StackScreenProps<'SiteForm
 
   const measureSlope = async () => {
     await location.requestPermission();
-    const values = form.getValues();
+
     navigation.navigate('SlopeMeasurement', {
-      manualSlopeDeg: hasManualSlope(values, measurement) ? values.slopeDeg : null,
+      asksBeforeReplacing: hasManualSlope(form.getValues(), measurement),
     });
   };
 
@@ -104,10 +104,11 @@ export function SiteFormScreen({ navigation, route }: StackScreenProps<'SiteForm
         <View ref={createAnchorRef('name')} collapsable={false}>
           <NameField form={form} />
         </View>
+        <PositionField form={form} startsAutomatically={isNewSite && !isRestored} />
         <View ref={createAnchorRef('areaTag')} collapsable={false}>
           <AreaField form={form} />
         </View>
-        <PositionField form={form} startsAutomatically={isNewSite && !isRestored} />
+
         <View ref={createAnchorRef('slopeHeadingText')} collapsable={false}>
           <SlopeSection
             form={form}

@@ -26,7 +26,7 @@ export function SlopeMeasurementScreen({
   navigation,
   route,
 }: StackScreenProps<'SlopeMeasurement'>) {
-  const { manualSlopeDeg } = route.params;
+  const { asksBeforeReplacing } = route.params;
   const { haptics } = useServices();
   const bias = useSetting('levelBias');
   const [locked, setLocked] = useState<{ gravity: Gravity; measurement: SlopeMeasurement } | null>(
@@ -45,7 +45,7 @@ export function SlopeMeasurementScreen({
       return;
     haptics.playSuccess();
     setLocked({ gravity, measurement });
-    if (manualSlopeDeg === null) returnMeasurement(measurement);
+    if (!asksBeforeReplacing) returnMeasurement(measurement);
   });
 
   const liveGravity = tilt.status === 'measuring' ? tilt.gravity : null;
@@ -58,9 +58,7 @@ export function SlopeMeasurementScreen({
 
   const getInstruction = () => {
     if (locked)
-      return manualSlopeDeg === null
-        ? 'Got it.'
-        : `Got it. The form has ${manualSlopeDeg}°: use this reading instead?`;
+      return asksBeforeReplacing ? 'Got it. Replace the slope and direction you set?' : 'Got it.';
     if (tilt.status === 'notFaceUp') return 'Turn the phone face up and lay it down.';
     if (measurement && !usableMeasurement)
       return `Over ${MAX_SLOPE_DEG}° is too steep to record. Lay the phone flat.`;
@@ -110,8 +108,8 @@ export function SlopeMeasurementScreen({
               disabled={!usableMeasurement}
               onPress={() => usableMeasurement && returnMeasurement(usableMeasurement)}
             />
-            {locked && manualSlopeDeg !== null && (
-              <Button label={`Keep ${manualSlopeDeg}°`} onPress={navigation.goBack} />
+            {locked && asksBeforeReplacing && (
+              <Button label="Keep mine" onPress={navigation.goBack} />
             )}
           </ScreenFooter>
         </>

@@ -9,7 +9,7 @@ import { ScreenBody, ScreenFooter } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column } from '@/components/ui/stack';
 import { CHECKLIST_GROUPS, CHECKLIST_ITEMS } from '@/constants/checklist-items';
-import { countCheckedItems, hasStaleTicks } from '@/lib/checklist';
+import { countCheckedItems, isChecklistStale } from '@/lib/checklist';
 import { useResetChecklist, useToggleChecklistItem } from '@/lib/data/mutations';
 import { useChecklist, useUnits } from '@/lib/data/queries';
 import { formatAge } from '@/lib/date-text';
@@ -30,13 +30,13 @@ export function SiteChecklist({ site, onBack }: { site: Site; onBack: () => void
   const resetChecklist = useResetChecklist();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const checkedCount = countCheckedItems(checklist);
-  const isStale = checklist !== undefined && hasStaleTicks(checklist, now);
+  const isStale = checklist !== undefined && isChecklistStale(checklist, now);
 
   const toggleItem = (itemId: string) => {
     haptics.playTick();
     toggleChecklistItem({ siteId: site.id, itemId });
   };
-  const resetTicks = () => {
+  const clearCheckedItems = () => {
     setIsConfirmingReset(false);
     resetChecklist(site.id);
   };
@@ -64,7 +64,7 @@ export function SiteChecklist({ site, onBack }: { site: Site; onBack: () => void
             title={`Ticked ${formatAge(new Date(checklist.updatedAt), now)}`}
             detail="These ticks are from an earlier evening."
           >
-            <Chip label="Start fresh" onPress={resetTicks} />
+            <Chip label="Start fresh" onPress={clearCheckedItems} />
           </Notice>
         )}
         {CHECKLIST_GROUPS.map((group) => (
@@ -102,7 +102,7 @@ export function SiteChecklist({ site, onBack }: { site: Site; onBack: () => void
           title="Reset the checklist?"
           message={`This clears ${formatCount(checkedCount, 'tick')} for ${site.name}.`}
           confirmLabel="Clear ticks"
-          onConfirm={resetTicks}
+          onConfirm={clearCheckedItems}
           onCancel={() => setIsConfirmingReset(false)}
         />
       )}

@@ -7,8 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
 import { fonts, radii, spacing } from '@/constants/theme';
-import { getScoreBand } from '@/lib/score';
-import { SCORE_BAND_LABELS } from '@/lib/signal-text';
+import { getScoreLabel } from '@/lib/signal-text';
 import type { Site } from '@/lib/site';
 import { getPrimaryDanger } from '@/lib/warnings';
 
@@ -16,13 +15,12 @@ type Props = { site: Site; isLeader: boolean; onPress: () => void };
 
 export function ComparisonColumnHeader({ site, isLeader, onPress }: Props) {
   const danger = getPrimaryDanger(site);
-  const verdict =
-    danger?.label ?? (isLeader ? 'Best here' : SCORE_BAND_LABELS[getScoreBand(site.score)]);
-  const verdictColor = isLeader ? 'success' : 'onSurfaceVariant';
+  const scoreLabel = danger?.label ?? (isLeader ? 'Best here' : getScoreLabel(site.score));
+  const scoreLabelColor = isLeader ? 'success' : 'onSurfaceVariant';
 
   return (
     <Touchable
-      aria-label={`${site.name}, score ${site.score}, ${verdict}`}
+      aria-label={`${site.name}, score ${site.score}, ${scoreLabel}`}
       onPress={onPress}
       style={styles.header}
     >
@@ -40,12 +38,12 @@ export function ComparisonColumnHeader({ site, isLeader, onPress }: Props) {
         </AppText>
         <AppText
           variant="caption"
-          color={danger ? 'error' : verdictColor}
+          color={danger ? 'error' : scoreLabelColor}
           centered
           maxFontSizeMultiplier={1.4}
         >
           {danger && <Icon name="alert-outline" size={13} color="error" />}
-          {danger ? ` ${verdict}` : verdict}
+          {danger ? ` ${scoreLabel}` : scoreLabel}
         </AppText>
       </Column>
     </Touchable>

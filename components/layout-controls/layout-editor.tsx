@@ -41,7 +41,7 @@ const CHROME_HEIGHT = 296;
 
 type Props = {
   site: Site;
-  initialLayout: Layout;
+  storedLayout: Layout;
   onBack: () => void;
   onEditWind: () => void;
   onAlign: (doorBearingDeg: number) => void;
@@ -50,7 +50,7 @@ type Props = {
 
 export function LayoutEditor({
   site,
-  initialLayout,
+  storedLayout,
   onBack,
   onEditWind,
   onAlign,
@@ -59,7 +59,7 @@ export function LayoutEditor({
   const { haptics } = useServices();
   const window = useWindowDimensions();
   const isWindHintEnabled = useSetting('windHintEnabled');
-  const { layout, canUndo, updateLayout, undoChange } = useLayoutEditor(initialLayout);
+  const { layout, canUndo, updateLayout, undoChange } = useLayoutEditor(storedLayout);
   const [draggedRotationDeg, setDraggedRotationDeg] = useState<number | null>(null);
   const [selectedMarkerId, setSelectedMarkerId] = useState<MarkerId | null>(null);
   const [previewHour, setPreviewHour] = useState<WindHour | null>(null);
@@ -99,7 +99,7 @@ export function LayoutEditor({
     setSuggestion({ site, doorBearingDeg: result?.doorBearingDeg ?? doorBearingDeg });
     if (result) setRotation(result.tentRotationDeg);
   };
-  const moveMarker = (markerId: MarkerId, marker: Marker | null) => {
+  const updateMarker = (markerId: MarkerId, marker: Marker | null) => {
     if (!marker) setSelectedMarkerId(null);
     updateLayout((current) => setMarker(current, markerId, marker));
   };
@@ -143,7 +143,7 @@ export function LayoutEditor({
           onRotationStep={showRotationStep}
           onRotationEnd={setRotation}
           onSelectMarker={setSelectedMarkerId}
-          onMoveMarker={moveMarker}
+          onMoveMarker={updateMarker}
         />
         <Column gap="sm" style={styles.details}>
           {previewHour && (
@@ -178,12 +178,12 @@ export function LayoutEditor({
           <MarkerControls
             markerId={selectedMarkerId}
             onNudge={(bearingDeg) =>
-              moveMarker(
+              updateMarker(
                 selectedMarkerId,
                 nudgeMarker(selectedMarker, bearingDeg, getMarkerRadius(selectedMarkerId)),
               )
             }
-            onRemove={() => moveMarker(selectedMarkerId, null)}
+            onRemove={() => updateMarker(selectedMarkerId, null)}
             onDone={() => setSelectedMarkerId(null)}
           />
         ) : (

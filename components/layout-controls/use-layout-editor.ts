@@ -7,10 +7,13 @@ const MAX_UNDO_COUNT = 50;
 
 type History = { current: Layout; past: Layout[] };
 
-/** Holds the layout being edited and its undo history. Every change is saved at once. */
-export function useLayoutEditor(initialLayout: Layout) {
+/**
+ * Holds the layout being edited and its undo history, and saves every change at once. Until the
+ * first change it follows `storedLayout`, which a retried write can still update.
+ */
+export function useLayoutEditor(storedLayout: Layout) {
   const saveLayout = useSaveLayout();
-  const [history, setHistory] = useState<History>({ current: initialLayout, past: [] });
+  const [history, setHistory] = useState<History | null>(null);
   // Two gestures can end before the next render, and the second must build on the first.
   const latestHistory = useRef(history);
 
@@ -21,17 +24,22 @@ export function useLayoutEditor(initialLayout: Layout) {
   };
 
   const updateLayout = (update: (layout: Layout) => Layout) => {
-    const { current, past } = latestHistory.current;
+    const { current, past } = latestHistory.current ?? { current: storedLayout, past: [] };
     const next = update(current);
     if (JSON.stringify(next) === JSON.stringify(current)) return;
     commitHistory({ current: next, past: [...past, current].slice(-MAX_UNDO_COUNT) });
   };
 
   const undoChange = () => {
-    const { past } = latestHistory.current;
+    const past = latestHistory.current?.past ?? [];
     const previous = past.at(-1);
     if (previous) commitHistory({ current: previous, past: past.slice(0, -1) });
   };
 
-  return { layout: history.current, canUndo: history.past.length > 0, updateLayout, undoChange };
+  return {
+    layout: history?.current ?? storedLayout,
+    canUndo: Boolean(history?.past.length),
+    updateLayout,
+    undoChange,
+  };
 }

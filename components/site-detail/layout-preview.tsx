@@ -12,13 +12,14 @@ import { formatBearing } from '@/lib/bearing';
 import { useLayout } from '@/lib/data/queries';
 import { formatDoorHint, getDoorHint } from '@/lib/door-hint';
 import { useIsCompact } from '@/lib/hooks/use-is-compact';
-import { getDoorBearing } from '@/lib/layout';
+import { createEmptyLayout, getDoorBearing } from '@/lib/layout';
 import type { Site } from '@/lib/site';
 
 export function LayoutPreview({ site, onPress }: { site: Site; onPress: () => void }) {
   const styles = useThemedStyles();
   const isCompact = useIsCompact();
-  const layout = useLayout(site.id);
+  const storedLayout = useLayout(site.id);
+  const layout = storedLayout ?? createEmptyLayout(site.id);
   const doorBearingDeg = getDoorBearing(layout);
   const hint = getDoorHint(doorBearingDeg, site.windFromDeg);
 
@@ -27,9 +28,18 @@ export function LayoutPreview({ site, onPress }: { site: Site; onPress: () => vo
       <PlanThumbnail size={isCompact ? 84 : 112} signals={site} layout={layout} />
       <Column fill>
         <AppText variant="overline">The plan</AppText>
-        <AppText variant="subheading">Door {formatBearing(doorBearingDeg)}</AppText>
-        <AppText variant="small" color={tones[DOOR_STATUS_STYLES[hint.status].tone].foreground}>
-          {formatDoorHint(hint)}
+        <AppText variant="subheading">
+          {storedLayout ? `Door ${formatBearing(doorBearingDeg)}` : 'Not planned yet'}
+        </AppText>
+        <AppText
+          variant="small"
+          color={
+            storedLayout
+              ? tones[DOOR_STATUS_STYLES[hint.status].tone].foreground
+              : 'onSurfaceVariant'
+          }
+        >
+          {storedLayout ? formatDoorHint(hint) : 'Choose which way the door faces'}
         </AppText>
       </Column>
       <Icon name="chevron-right" color="onSurfaceMuted" />

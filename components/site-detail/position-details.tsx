@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { SensorProblemNotice } from '@/components/sensors/sensor-problem-notice';
@@ -21,11 +22,11 @@ type Props = { position: Position; accuracyM: number | null };
 export function PositionDetails({ position, accuracyM }: Props) {
   const units = useUnits();
   const [fix, setFix] = useState<PositionFix | null>(null);
-  const request = usePositionRequest(setFix);
+  const request = usePositionRequest(setFix, useIsFocused());
 
   const findRoute = () => {
     setFix(null);
-    request.start();
+    request.startRequest();
   };
 
   return (
@@ -51,7 +52,7 @@ export function PositionDetails({ position, accuracyM }: Props) {
             trailingIcon="close"
             label="Finding you…"
             accessibleName="Finding you. Stop"
-            onPress={request.cancel}
+            onPress={request.cancelRequest}
           />
         ) : (
           <Chip

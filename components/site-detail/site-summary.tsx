@@ -7,8 +7,7 @@ import type { Area } from '@/lib/area-tag';
 import { compareSites } from '@/lib/comparison';
 import { useIsCompact } from '@/lib/hooks/use-is-compact';
 import { useNow } from '@/lib/hooks/use-now';
-import { getScoreBand } from '@/lib/score';
-import { SCORE_BAND_LABELS } from '@/lib/signal-text';
+import { getScoreLabel } from '@/lib/signal-text';
 import type { Site } from '@/lib/site';
 import { formatAreaAndDay } from '@/lib/site-text';
 import { countCodePoints } from '@/lib/text';
@@ -38,7 +37,7 @@ export function SiteSummary({ site, area, isActive }: Props) {
             <DangerLabel danger={danger} />
           ) : (
             <AppText variant="small" color="onSurfaceVariant">
-              {SCORE_BAND_LABELS[getScoreBand(site.score)]}
+              {getScoreLabel(site.score)}
               {isBest && ` · best of ${area.sites.length} here`}
             </AppText>
           )}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -12,24 +13,27 @@ import { formatDistance } from '@/lib/units';
 import type { SectionProps } from './use-site-form';
 
 type Props = SectionProps & {
-  /** Starts locating on mount, provided that permission is already granted. */
+  /** Starts locating without a tap, provided that permission is granted. */
   startsAutomatically: boolean;
 };
 
 export function PositionField({ form, startsAutomatically }: Props) {
   const units = useUnits();
   const { field } = useController({ control: form.control, name: 'position' });
+  // Not paused on blur: the first fix often arrives while the slope is being measured.
   const request = usePositionRequest(({ lat, lon, accuracyM }) =>
     field.onChange({ lat, lon, accuracyM }),
   );
 
-  const startIfPermitted = useEffectEvent(request.startIfPermitted);
+  // Measuring the slope can grant the permission, so this is tried again when the focus changes.
+  const isFocused = useIsFocused();
+  const startFirstRequest = useEffectEvent(request.startFirstRequest);
   useEffect(() => {
-    if (startsAutomatically) startIfPermitted();
-  }, [startsAutomatically]);
+    if (startsAutomatically) void startFirstRequest();
+  }, [startsAutomatically, isFocused]);
 
   const removePosition = () => {
-    request.cancel();
+    request.cancelRequest();
     field.onChange(null);
   };
 
@@ -59,7 +63,7 @@ export function PositionField({ form, startsAutomatically }: Props) {
         />
       );
     }
-    return <Chip icon="crosshairs" label="Add position" onPress={request.start} />;
+    return <Chip icon="crosshairs" label="Add position" onPress={request.startRequest} />;
   };
 
   return (

@@ -12,8 +12,8 @@ import { ScreenFooter } from '@/components/ui/screen';
 import { Column, Row } from '@/components/ui/stack';
 import { spacing } from '@/constants/theme';
 import { describeWriteError } from '@/lib/data/write-error-text';
-import { calculateScore, getScoreBand, sortLargestPenaltyFirst } from '@/lib/score';
-import { FACTOR_LABELS, formatPoints, SCORE_BAND_LABELS } from '@/lib/signal-text';
+import { calculateScore, sortLargestPenaltyFirst } from '@/lib/score';
+import { FACTOR_LABELS, formatPoints, getScoreLabel } from '@/lib/signal-text';
 import type { SiteFormValues } from '@/lib/site-form';
 import { getPrimaryDanger } from '@/lib/warnings';
 
@@ -51,7 +51,7 @@ export function ScoreBar({ form, isDisabled, saveError, onSave }: Props) {
             {danger ? (
               <DangerLabel danger={danger} />
             ) : (
-              <AppText variant="subheading">{SCORE_BAND_LABELS[getScoreBand(score)]}</AppText>
+              <AppText variant="subheading">{getScoreLabel(score)}</AppText>
             )}
             <AppText variant="small" color="onSurfaceVariant" numberOfLines={1}>
               {termsText}

@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -43,6 +44,14 @@ export function SlopeSection({ form, measurement, onMeasure }: Props) {
     name: 'slopeHeadingText',
   });
 
+  const [wasHeadingEdited, setWasHeadingEdited] = useState(false);
+  const hasDefaultHeading =
+    heading.value === '0' && !wasHeadingEdited && measurement?.slopeHeadingDeg !== 0;
+
+  const setHeading = (text: string) => {
+    setWasHeadingEdited(true);
+    heading.onChange(text);
+  };
   const setSlope = (slopeDeg: number) => {
     haptics.playTick();
     slope.onChange(Math.round(slopeDeg));
@@ -53,7 +62,7 @@ export function SlopeSection({ form, measurement, onMeasure }: Props) {
       <Button icon="spirit-level" label="Lay phone down to measure" onPress={onMeasure} />
       {measurement?.slopeDeg === slope.value && <MeasurementNote measurement={measurement} />}
       <DialRow
-        dial={<BearingDial kind="downhill" text={heading.value} onChangeText={heading.onChange} />}
+        dial={<BearingDial kind="downhill" text={heading.value} onChangeText={setHeading} />}
       >
         <Row wrap gap="xxs" style={styles.summary}>
           <SlopeFigure slopeDeg={slope.value} />
@@ -102,6 +111,13 @@ export function SlopeSection({ form, measurement, onMeasure }: Props) {
           onPress={() => setSlope(slope.value + 1)}
         />
       </Row>
+      {hasDefaultHeading && hasNoticeableSlope({ slopeDeg: slope.value }) && (
+        <IconText
+          icon="compass-outline"
+          color="warning"
+          text="Tap the downhill side on the dial, or the plan takes it as north."
+        />
+      )}
     </FormSection>
   );
 }
@@ -111,11 +127,7 @@ function MeasurementNote({ measurement }: { measurement: SlopeMeasurement }) {
 
   if (slopeDeg > 0 && !heading) {
     return (
-      <IconText
-        icon="compass-off-outline"
-        color="warning"
-        text={`Measured ${slopeDeg}° without a compass. Tap the downhill side on the dial.`}
-      />
+      <IconText icon="compass-off-outline" text={`Measured ${slopeDeg}° without a compass.`} />
     );
   }
   return (

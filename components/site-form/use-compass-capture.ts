@@ -14,7 +14,7 @@ export type CompassCapture =
   | { status: 'captured'; reading: HeadingReading }
   | { status: 'failed'; problem: SensorProblem };
 
-/** Reads the compass once. `reset` cancels a pending read, so it cannot replace a manual value. */
+/** Reads the compass once. `cancelCapture` ends a pending read, so that it cannot replace a manual value. */
 export function useCompassCapture(onCapture: (bearingDeg: number) => void) {
   const { location, haptics } = useServices();
   const [capture, setCapture] = useState<CompassCapture>({ status: 'idle' });
@@ -38,7 +38,8 @@ export function useCompassCapture(onCapture: (bearingDeg: number) => void) {
 
   return {
     capture,
-    start: () => void location.requestPermission().then(() => setCapture({ status: 'reading' })),
-    reset: () => setCapture({ status: 'idle' }),
+    startCapture: () =>
+      void location.requestPermission().then(() => setCapture({ status: 'reading' })),
+    cancelCapture: () => setCapture({ status: 'idle' }),
   };
 }

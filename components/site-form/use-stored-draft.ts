@@ -12,19 +12,19 @@ type Options = { form: SiteForm; draft: Draft; isAutosaveEnabled: boolean };
 
 /** Stores the form shortly after each change, and at once when the app leaves the foreground. */
 export function useStoredDraft({ form, draft, isAutosaveEnabled }: Options) {
-  const writeDraft = useSaveDraft();
-  const deleteDraft = useDiscardDraft();
+  const saveStoredDraft = useSaveDraft();
+  const discardStoredDraft = useDiscardDraft();
   const isDiscarded = useRef(false);
 
   const saveDraft = async () => {
     const currentDraft = { ...draft, values: form.getValues() };
     // A photo import can finish after the form was discarded; its file is then deleted too.
-    if (isDiscarded.current) deleteDraft(currentDraft);
-    else await writeDraft(currentDraft);
+    if (isDiscarded.current) discardStoredDraft(currentDraft);
+    else await saveStoredDraft(currentDraft);
   };
   const discardDraft = () => {
     isDiscarded.current = true;
-    deleteDraft({ ...draft, values: form.getValues() });
+    discardStoredDraft({ ...draft, values: form.getValues() });
   };
 
   const autosaveDraft = useEffectEvent(saveDraft);

@@ -41,12 +41,12 @@ export function WindSection({ form }: SectionProps) {
       strength.onChange('light');
     direction.onChange(text);
   };
-  const { capture, start, reset } = useCompassCapture((bearingDeg) =>
+  const { capture, startCapture, cancelCapture } = useCompassCapture((bearingDeg) =>
     setDirection(String(bearingDeg)),
   );
 
   const setDirectionManually = (text: string) => {
-    reset();
+    cancelCapture();
     setDirection(text);
   };
   const setStrength = (windStrength: WindStrength) => {
@@ -67,7 +67,7 @@ export function WindSection({ form }: SectionProps) {
         <Button
           label={capture.status === 'reading' ? 'Hold still…' : 'Use compass'}
           disabled={capture.status === 'reading'}
-          onPress={start}
+          onPress={startCapture}
         />
       </DialRow>
       <FieldError message={fieldState.error?.message} />

@@ -7,7 +7,7 @@ import { createStyleHook, usePalette } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { getPolarPoint } from '@/lib/bearing';
-import { formatChecklistProgress, hasStaleTicks } from '@/lib/checklist';
+import { formatChecklistProgress, isChecklistStale } from '@/lib/checklist';
 import { useChecklist } from '@/lib/data/queries';
 import { formatAge } from '@/lib/date-text';
 import { describeDaylight, getRemainingDaylight, type Daylight } from '@/lib/daylight';
@@ -22,7 +22,7 @@ export function ActiveSiteCard({ site, now, onPress }: Props) {
   const isCompact = useIsCompact();
   const checklist = useChecklist(site.id);
   const progress =
-    checklist && hasStaleTicks(checklist, now)
+    checklist && isChecklistStale(checklist, now)
       ? `Checklist from ${formatAge(new Date(checklist.updatedAt), now)}`
       : `Checklist ${formatChecklistProgress(checklist)}`;
   const position = getSitePosition(site);

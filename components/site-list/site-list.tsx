@@ -50,6 +50,16 @@ export function SiteList({
   // The area's last site was deleted or moved.
   if (areaKey !== null && !area) setAreaKey(null);
 
+  // A search or another area's filter would hide a site that was just added.
+  const [knownSiteCount, setKnownSiteCount] = useState(sites.length);
+  if (sites.length !== knownSiteCount) {
+    setKnownSiteCount(sites.length);
+    if (sites.length > knownSiteCount) {
+      setQuery('');
+      if (areaKey !== areas[0]?.key) setAreaKey(null);
+    }
+  }
+
   const sortedSites = area
     ? [...area.sites].sort(compareHighestScoreFirst)
     : [...sites].sort(compareNewestFirst);
@@ -58,13 +68,6 @@ export function SiteList({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [areaKey, newestSiteId]);
-
-  const createSite = () => {
-    // A filter would hide the new site on return.
-    setAreaKey(null);
-    setQuery('');
-    onCreate();
-  };
 
   return (
     <Column fill>
@@ -87,18 +90,18 @@ export function SiteList({
             {(sites.length >= MIN_SEARCHABLE_SITE_COUNT || query !== '') && (
               <SearchField query={query} onChange={setQuery} />
             )}
-            {areas.some(({ key }) => key !== UNTAGGED_AREA_KEY) && (
-              <AreaFilter
-                areas={areas}
-                siteCount={sites.length}
-                selectedKey={areaKey}
-                onSelect={setAreaKey}
-              />
-            )}
+            <AreaFilter
+              areas={areas}
+              siteCount={sites.length}
+              selectedKey={areaKey}
+              onSelect={setAreaKey}
+            />
             {area && (
               <Row>
                 <AppText variant="overline" style={styles.sortLabel}>
-                  Highest score first
+                  {area.key === UNTAGGED_AREA_KEY
+                    ? 'Give sites an area to compare them'
+                    : 'Highest score first'}
                 </AppText>
                 {area.key !== UNTAGGED_AREA_KEY && (
                   <Chip icon="scale-balance" label="Compare" onPress={() => onCompare(area.key)} />
@@ -122,7 +125,7 @@ export function SiteList({
         variant="primary"
         icon="plus"
         label="New site"
-        onPress={createSite}
+        onPress={onCreate}
         style={styles.createButton}
       />
     </Column>

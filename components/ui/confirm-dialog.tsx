@@ -1,4 +1,4 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
 
@@ -41,7 +41,6 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <View style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="heading">
             {title}

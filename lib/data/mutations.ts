@@ -108,10 +108,7 @@ export function useSaveLayout() {
 }
 
 export function useToggleChecklistItem() {
-  return useAutomaticWrite(
-    toggleChecklistItem,
-    ({ siteId, itemId }) => `checklist/${siteId}/${itemId}`,
-  );
+  return useAutomaticWrite(toggleChecklistItem, ({ siteId }) => `checklist/${siteId}`);
 }
 
 export function useResetChecklist() {

@@ -3,7 +3,6 @@ import { useDeferredValue, useState } from 'react';
 
 import { DEFAULT_APP_STATE, type AppState } from '@/lib/app-state';
 import { getAreas, type Area } from '@/lib/area-tag';
-import { createEmptyLayout, type Layout } from '@/lib/layout';
 import { useServices } from '@/lib/services/context';
 import type { Site } from '@/lib/site';
 import { isDraftCurrent, type Draft } from '@/lib/site-form';
@@ -72,8 +71,8 @@ export function useUnits(): Units {
   return useSetting('units') ?? locale.getUnits();
 }
 
-export function useLayout(siteId: string): Layout {
-  return useSiteRecord(collections.layouts, siteId) ?? createEmptyLayout(siteId);
+export function useLayout(siteId: string) {
+  return useSiteRecord(collections.layouts, siteId);
 }
 
 export function useChecklist(siteId: string) {

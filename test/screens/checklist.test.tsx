@@ -73,6 +73,21 @@ test('ticks older than 18 hours show their age and offer a reset', async () => {
   expect(screen.getByText('0 of 15')).toBeOnTheScreen();
 });
 
+test('a new tick does not make old ticks current', async () => {
+  await openChecklist({ checkedItemIds: ['vents'], ageHours: 19 });
+  await tickItems(0);
+  expect(screen.getByText('Ticked 19 hours ago')).toBeOnTheScreen();
+});
+
+test('a later tick withdraws the Retry of a failed Reset', async () => {
+  const device = await openChecklist({ checkedItemIds: ['vents'] });
+  const freeDisk = device.fillDisk();
+  await tap('Reset', 'Clear ticks');
+  freeDisk();
+  await tickItems(0);
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
 test('ticks from 17 hours ago are current', async () => {
   await openChecklist({ checkedItemIds: ['vents'], ageHours: 17 });
   expect(screen.queryByText(/^Ticked/)).toBeNull();

@@ -197,6 +197,15 @@ describe('saving', () => {
     expect(getLayout().tentRotationDeg).toBe(30);
   });
 
+  test('a Retry after reopening the layout is built upon', async () => {
+    const { getLayout, fillDisk } = await openLayout();
+    const freeDisk = fillDisk();
+    await tap('Add tree', 'Back', 'Layout');
+    freeDisk();
+    await tap('Retry', 'Turn 15° right');
+    expect(getLayout().trees).toHaveLength(1);
+  });
+
   test('a later successful write clears the failure', async () => {
     const { fillDisk } = await openLayout();
     const freeDisk = fillDisk();

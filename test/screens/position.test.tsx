@@ -56,6 +56,35 @@ test('a coarse fix is replaced by a better one', async () => {
   expect(getButton(/^Position ±9 m/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['an equal', 80, 0],
+  ['a late', 5, 16_000],
+])('%s fix does not follow the user away', async (_, accuracyM, delayMs) => {
+  const device = await openNewForm({ accuracyM: 80, lat: 37 });
+  await advanceTime(delayMs);
+  device.simulator.updateState({ accuracyM, lat: 38 });
+  await advanceTime(300);
+  await tap('Name it Spot 1', 'Save');
+  expect(device.getRecords('sites')).toMatchObject([{ lat: 37 }]);
+});
+
+test('permission granted for a slope measurement also gives a position', async () => {
+  await openNewForm({ permission: 'undetermined' });
+  await tap('Lay phone down to measure');
+  await advanceTime(4000);
+  expect(getButton(/^Position ±/)).toBeOnTheScreen();
+});
+
+test('the way back stops locating on blur', async () => {
+  const device = await renderApp({
+    notebook: { sites: [buildSite(POSITION)] },
+    sensors: { gps: 'silent' },
+  });
+  await openSite();
+  await tap('Way back here', 'Layout');
+  expect(device.simulator.getRunningSensorCount()).toBe(0);
+});
+
 test('a removed position does not return', async () => {
   await openNewForm({ accuracyM: 80 });
   await tap(/^Position ±80 m/);

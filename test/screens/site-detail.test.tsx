@@ -50,6 +50,12 @@ test('Checklist appears only while the site is active', async () => {
   expect(screen.queryByRole('button', { name: 'Checklist' })).toBeNull();
 });
 
+test('there is no door warning before a plan is made', async () => {
+  await openDetail({ windFromDeg: 0, windStrength: 'light' });
+  expect(screen.getByText('Not planned yet')).toBeOnTheScreen();
+  expect(screen.queryByText(/into the wind/)).toBeNull();
+});
+
 test('the photo opens full screen', async () => {
   await openDetail({ photoUri: 'photos/a.jpg' });
   await tap('View photo');

@@ -72,6 +72,18 @@ test('search narrows a long list', async () => {
   expect(getListedSiteNames()).toEqual(['Larch bench']);
 });
 
+test('adding a site clears the search that would hide it', async () => {
+  await renderApp({
+    notebook: {
+      sites: [...generateNotebook(NOW, 12, 1).sites.slice(1), buildSite({ notes: 'glacier' })],
+    },
+  });
+  await type('Search sites', 'glacier');
+  await openSite();
+  await tap('Another spot here', /^Name it/, 'Save', 'Back');
+  expect(getListedSiteNames()[0]).toBe('Spot 2');
+});
+
 test('1,000 sites mount at most 30 rows', async () => {
   await renderApp({ notebook: generateNotebook(NOW, 1000, 1) });
   expect(getListedSiteNames().length).toBeGreaterThan(0);

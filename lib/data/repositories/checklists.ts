@@ -1,3 +1,5 @@
+import { isChecklistStale } from '@/lib/checklist';
+
 import { collections } from '../collections';
 import {
   deleteSiteRecord,
@@ -14,12 +16,15 @@ export async function toggleChecklistItem(
 ): Promise<void> {
   // A retry can run after the site was deleted.
   if (!(await findSite(store, siteId))) return;
-  const previousIds =
-    (await findSiteRecord(store, collections.checklists, siteId))?.checkedItemIds ?? [];
+  const previous = await findSiteRecord(store, collections.checklists, siteId);
+  const previousIds = previous?.checkedItemIds ?? [];
   const checkedItemIds = previousIds.includes(itemId)
     ? previousIds.filter((id) => id !== itemId)
     : [...previousIds, itemId];
-  const updatedAt = store.services.clock.getNow().toISOString();
+  const now = store.services.clock.getNow();
+  // A stale checklist stays stale until it is reset, or its old items would pass as tonight's.
+  const updatedAt =
+    previous && isChecklistStale(previous, now) ? previous.updatedAt : now.toISOString();
 
   await updateRecords(store, collections.checklists, (checklists) => [
     { siteId, checkedItemIds, updatedAt },
