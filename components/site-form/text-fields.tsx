@@ -1,21 +1,15 @@
-import { useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { HorizontalList } from '@/components/ui/horizontal-list';
 import { TextField } from '@/components/ui/text-field';
 import { typography } from '@/constants/theme';
 import { useAreas } from '@/lib/data/queries';
-import { useNow } from '@/lib/hooks/use-now';
-import {
-  filterAreaSuggestions,
-  rankAreas,
-  suggestNewArea,
-  suggestSiteName,
-} from '@/lib/suggestions';
+import { suggestSiteName } from '@/lib/suggestions';
 
-import type { SectionProps, SiteForm } from './use-site-form';
+import { AreaSuggestions } from './area-suggestions';
+import type { SectionProps } from './use-site-form';
 
 export function NameField({ form }: SectionProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'name' });
@@ -54,19 +48,10 @@ function NameSuggestion({ form, onSelect }: SectionProps & { onSelect: (name: st
   );
 }
 
-/** Memoized by hand: React Compiler would measure the distance to every site on each keystroke. */
-function useRankedAreas(form: SiteForm) {
-  const areas = useAreas();
-  const position = useWatch({ control: form.control, name: 'position' });
-  return useMemo(() => rankAreas(areas, position), [areas, position]);
-}
-
 export function AreaField({ form }: SectionProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'areaTag' });
-  const rankedAreas = useRankedAreas(form);
-  const suggestions = filterAreaSuggestions(rankedAreas, field.value);
-  const today = useNow();
-  const newArea = field.value === '' ? suggestNewArea(rankedAreas, today) : null;
+  // The keystroke shows first; the suggestions follow.
+  const deferredText = useDeferredValue(field.value);
 
   return (
     <TextField
@@ -79,27 +64,7 @@ export function AreaField({ form }: SectionProps) {
       autoCorrect={false}
       returnKeyType="done"
     >
-      {(suggestions.length > 0 || newArea) && (
-        <HorizontalList>
-          {suggestions.map(({ label, isNearby }) => (
-            <Chip
-              key={label}
-              icon={isNearby ? 'map-marker-radius-outline' : 'tag-outline'}
-              label={label}
-              accessibleName={isNearby ? `Area ${label}, nearby` : `Area ${label}`}
-              onPress={() => field.onChange(label)}
-            />
-          ))}
-          {newArea && (
-            <Chip
-              icon="plus"
-              label={newArea}
-              accessibleName={`New area ${newArea}`}
-              onPress={() => field.onChange(newArea)}
-            />
-          )}
-        </HorizontalList>
-      )}
+      <AreaSuggestions form={form} areaText={deferredText} onSelect={field.onChange} />
     </TextField>
   );
 }

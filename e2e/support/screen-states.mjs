@@ -75,6 +75,7 @@ export const SCREEN_STATES = {
   'shelf-bad-record': ['bad-record'],
   'form-new': ['sample', tap('New site')],
   'form-edit': ['sample', tap(FIRST_SITE, 'Edit')],
+  'form-wind': ['sample', tap(FIRST_SITE, 'Edit'), showText('How sheltered')],
   'form-long-text': ['long-text', tap(FIRST_SITE, 'Edit')],
   'form-errors': [
     'empty',

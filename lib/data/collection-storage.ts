@@ -61,8 +61,7 @@ export async function writeCollection<Item>(
   previousContent: CollectionContent<Item>,
 ): Promise<void> {
   const text = serializeContent(content);
-  const byteCount = countBytes(text);
-  if (byteCount > MAX_VALUE_BYTES && byteCount > countBytes(serializeContent(previousContent))) {
+  if (exceedsSizeLimit(text) && countBytes(text) > countBytes(serializeContent(previousContent))) {
     throw new StorageError('tooLarge', collection);
   }
   await storage.setItem(collection.key, text);
@@ -82,6 +81,11 @@ export async function quarantineCollection(
 
 function serializeContent({ records, invalidRecords }: CollectionContent<unknown>): string {
   return JSON.stringify({ version: FORMAT_VERSION, data: [...records, ...invalidRecords] });
+}
+
+function exceedsSizeLimit(text: string): boolean {
+  // A UTF-16 unit takes at most three bytes, so most values need no encoding to be measured.
+  return text.length * 3 > MAX_VALUE_BYTES && countBytes(text) > MAX_VALUE_BYTES;
 }
 
 function countBytes(text: string): number {
