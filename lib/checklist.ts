@@ -20,7 +20,7 @@ export function countCheckedItems(checklist: ChecklistState | undefined): number
 }
 
 export function formatChecklistProgress(checklist: ChecklistState | undefined): string {
-  return `${countCheckedItems(checklist)} of ${CHECKLIST_ITEMS.length}`;
+  return `${countCheckedItems(checklist)}\u00a0of\u00a0${CHECKLIST_ITEMS.length}`;
 }
 
 /** A stale checklist has items that were checked on an earlier evening. */

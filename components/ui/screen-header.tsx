@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   side: { flex: 1, minWidth: touchTarget.minimum * 2, flexDirection: 'row' },
-  trailingSide: { flex: 1, justifyContent: 'flex-end' },
+  trailingSide: { flex: 1, minWidth: spacing.sm, justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   tabHeader: {
     minHeight: 72,
